@@ -1,0 +1,7 @@
+import { Router } from 'express';
+
+import type { Dependencies } from '../src/dependencies.ts';
+
+export function createChatModelRouter(_dependencies: Dependencies): Router {
+  return Router();
+}

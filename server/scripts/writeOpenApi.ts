@@ -1,0 +1,10 @@
+import { writeFile } from 'node:fs/promises';
+
+import { createOpenApiDocument } from '../src/http/openApi.ts';
+import { SERVER_MODULES } from '../src/modules/index.ts';
+
+const document = createOpenApiDocument(SERVER_MODULES);
+await writeFile(
+  new URL('../openapi.json', import.meta.url),
+  `${JSON.stringify(document, null, 2)}\n`,
+);

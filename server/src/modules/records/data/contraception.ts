@@ -1,0 +1,1 @@
+export const CONTRACEPTION_DATA_SCHEMAS = {};

@@ -1,0 +1,12 @@
+export const CARD_CODE_LENGTH = 12;
+
+/** Digits and capital letters without the look-alike groups 0/O/Q, 1/I/L, 2/Z, 5/S, 8/B and U/V. */
+export const CARD_CODE_ALPHABET = '34679ACDEFGHJKMNPRTWXY';
+
+export const CARD_CODE_PATTERN = new RegExp(`^[${CARD_CODE_ALPHABET}]{${CARD_CODE_LENGTH}}$`);
+
+/** Returns the code in `input`, ignoring letter case and separators, or null if it is not a code. */
+export function parseCardCode(input: string): string | null {
+  const code = input.replace(/[\s.\-–]/g, '').toUpperCase();
+  return CARD_CODE_PATTERN.test(code) ? code : null;
+}
