@@ -1,0 +1,3 @@
+import type { FakeRouter } from '../fakeRouter';
+
+export function addBookingRoutes(_router: FakeRouter): void {}

@@ -1,0 +1,7 @@
+import type { CardServices } from '@/services/CardServices';
+
+import type { FakePhone } from '../fakePhone';
+
+export function createFakeCardServices(_phone: FakePhone): CardServices {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function NextBookingCard(): null {
+  return null;
+}

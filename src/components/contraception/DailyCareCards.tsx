@@ -1,0 +1,3 @@
+export function DailyCareCards(): null {
+  return null;
+}

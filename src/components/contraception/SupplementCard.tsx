@@ -1,0 +1,3 @@
+export function SupplementCard(): null {
+  return null;
+}

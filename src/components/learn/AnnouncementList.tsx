@@ -1,0 +1,3 @@
+export function AnnouncementList(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NotificationTopicsCard(): null {
+  return null;
+}

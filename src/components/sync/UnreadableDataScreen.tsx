@@ -1,0 +1,57 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { Dialog } from '@/components/Dialog';
+import { Padlock } from '@/components/illustrations/Padlock';
+import { Screen } from '@/components/Screen';
+import { StatusView } from '@/components/StatusView';
+import { useAction } from '@/hooks/useAction';
+import { useRuntime } from '@/providers/RuntimeProvider';
+
+/** Shown when an account's data cannot be opened. Only an explicit confirmation erases it. */
+export function UnreadableDataScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { session } = useRuntime();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const retry = useAction(session.restoreSession);
+  const erasure = useAction(session.signOut);
+
+  return (
+    <Screen isCentered>
+      <StatusView
+        illustration={Padlock}
+        title={t('sync.unreadable.title')}
+        message={t('sync.unreadable.message')}
+        action={{
+          label: t('common.retry'),
+          icon: 'refresh-cw',
+          isLoading: retry.isPending,
+          onPress: retry.run,
+        }}
+      >
+        <Button
+          variant="text"
+          accent="danger"
+          label={t('sync.unreadable.erase')}
+          onPress={() => setIsConfirming(true)}
+        />
+      </StatusView>
+      {isConfirming && (
+        <Dialog
+          title={t('sync.unreadable.erase')}
+          message={t('sync.unreadable.eraseWarning')}
+          actions={[
+            {
+              label: t('sync.unreadable.confirmErase'),
+              accent: 'danger',
+              isLoading: erasure.isPending,
+              onPress: erasure.run,
+            },
+          ]}
+          onDismiss={() => setIsConfirming(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+export function DangerAlertBanner(): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { Reminder, ReminderSources } from '../reminders/reminder';
+
+export function deriveVisitReminders(_sources: ReminderSources): Reminder[] {
+  return [];
+}

@@ -1,0 +1,5 @@
+import type * as fr from '../fr/assistant';
+
+export const assistant: typeof fr.assistant = {};
+
+export const assistantErrors: typeof fr.assistantErrors = {};

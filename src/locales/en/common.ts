@@ -1,0 +1,72 @@
+import type * as fr from '../fr/common';
+
+export const common: typeof fr.common = {
+  appName: 'Karité',
+  ok: 'OK',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  continue: 'Continue',
+  delete: 'Delete',
+  edit: 'Edit',
+  retry: 'Try again',
+  save: 'Save',
+  undo: 'Undo',
+  understood: 'Got it',
+  loading: 'Loading',
+  checkForm: 'Correct the field in red to continue.',
+  decrease: 'Decrease: {{label}}',
+  increase: 'Increase: {{label}}',
+  choose: { date: 'Choose a date', time: 'Choose a time' },
+  days_one: '{{count}} day',
+  days_other: '{{count}} days',
+  urgentHelp: 'Urgent',
+  needHelpNow: 'I need help now',
+  disclaimer:
+    'Karité is here to inform you. It does not replace medical advice, diagnosis, treatment or emergency care.',
+  errorTitle: 'That did not work',
+  offline: {
+    title: 'You are offline',
+    message: 'This page needs a connection. Try again when the signal is back.',
+  },
+  discard: {
+    title: 'Leave without saving?',
+    message: 'What you just entered will be lost.',
+    confirm: 'Yes, leave',
+    keepEditing: 'No, keep editing',
+  },
+  crash: { title: 'The app ran into a problem', message: 'What you saved is still there.' },
+  notFound: {
+    title: 'This page does not exist',
+    message: 'The link may be old or incomplete.',
+    action: 'Go to Home',
+  },
+  tabs: { home: 'Home', tracking: 'Track', consult: 'Consult', learn: 'Learn', me: 'Me' },
+  languages: { fr: 'Français', en: 'English' },
+  countries: { BJ: 'Benin', BF: 'Burkina Faso', CI: 'Côte d’Ivoire', TG: 'Togo' },
+  ageBands: {
+    '<15': 'Under 15',
+    '15-19': '15–19 years',
+    '20-24': '20–24 years',
+    '25+': '25 and over',
+  },
+  datePatterns: {
+    day: 'D\u00a0MMMM',
+    fullDate: 'D\u00a0MMMM YYYY',
+    weekdayDate: 'dddd D\u00a0MMMM',
+    time: 'H:mm',
+    wholeHour: 'H:mm',
+    yesterday: '[yesterday]',
+    today: '[today]',
+    tomorrow: '[tomorrow]',
+    at: '[at]',
+  },
+};
+
+export const commonErrors: typeof fr.commonErrors = {
+  offline: 'You are offline. Try again when the signal is back.',
+  timeout: 'The network is too slow right now. Try again.',
+  rate_limited: 'Too many tries for now. Try again in {{minutes}} min.',
+  storage_write_failed: 'The phone could not save this. Free some space, then try again.',
+  unknown: 'Something went wrong. Try again in a moment.',
+};

@@ -1,0 +1,3 @@
+import type * as fr from '../fr/contraception';
+
+export const contraception: typeof fr.contraception = {};

@@ -1,0 +1,11 @@
+import type * as fr from '../fr/home';
+
+export const home: typeof fr.home = {
+  greeting: 'Hello {{name}}',
+  shortcuts: {
+    assistant: { title: 'Assistant', subtitle: 'Ask your question at any hour.' },
+    booking: { title: 'Book', subtitle: 'Talk to a health worker by chat or video.' },
+    learn: { title: 'Learn', subtitle: 'Simple answers to read or listen to.' },
+  },
+  trackingTitle: 'My tracking',
+};

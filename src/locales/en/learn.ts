@@ -1,0 +1,3 @@
+import type * as fr from '../fr/learn';
+
+export const learn: typeof fr.learn = {};

@@ -1,0 +1,108 @@
+import type * as fr from '../fr/onboarding';
+
+export const onboarding: typeof fr.onboarding = {
+  step: 'Step {{stepNumber}} of {{stepCount}}',
+  welcome: {
+    title: 'Your health, kept private',
+    message: 'Track your cycle or pregnancy and talk to a midwife.',
+    country: 'Where do you live?',
+    countryRequired: 'Choose your country to continue.',
+  },
+  age: {
+    header: 'Your age',
+    title: 'Advice that fits you',
+    message: 'We ask for neither your name nor your date of birth.',
+    question: 'How old are you?',
+    required: 'Choose your age to continue.',
+    under15: 'Welcome! If you can, talk to an adult you trust as well.',
+  },
+  consent: {
+    header: 'Your consent',
+    accept: 'I understand and agree',
+    readNotice: 'All about my data',
+    protected: {
+      title: 'Your data is protected',
+      text: 'Your health data is encrypted on this phone. With an account, our server keeps a copy.',
+    },
+    discreet: { title: 'Discreet reminders', text: 'They only say “You have a reminder”.' },
+    yours: {
+      title: 'You decide',
+      text: 'Nothing is sold. You can erase everything whenever you want.',
+    },
+  },
+  notice: {
+    title: 'Your data',
+    phone: {
+      title: 'On this phone',
+      text: 'Your tracking and messages are encrypted. Without an account, your tracking never leaves this phone. If other people use it, add a PIN.',
+    },
+    server: {
+      title: 'With an account',
+      text: 'Our server keeps your number or e-mail, country, language, age group, tracking, appointments and messages. This lets you find them on another phone. The technical team that runs the server can access them. There is no advertising, and no data is sold.',
+    },
+    professionals: {
+      title: 'What health workers see',
+      text: 'For an appointment: your nickname, age group, country, language, the topic and what you tell them. Never your number or e-mail. They see your card’s summary only if you share it.',
+    },
+    assistant: {
+      title: 'The assistant',
+      text: 'It receives your questions, country, language and age group. Your nickname, phone numbers and e-mail addresses are removed first.',
+    },
+    notifications: {
+      title: 'Reminders and SMS',
+      text: 'They never mention your health. The details show only inside the app.',
+    },
+    rights: {
+      title: 'Your rights',
+      text: 'In “Me”, you can correct your profile, get a copy of your data or delete everything, which withdraws your consent. The phone is erased at once, and the server within 30 days.',
+    },
+    authority:
+      'In your country, law {{law}} protects your data. You can complain to the {{authority}} authority.',
+  },
+  signIn: {
+    header: 'Sign in',
+    action: 'Sign in',
+    required: 'You need an account',
+    message:
+      'With an account, you can consult a health worker and find your tracking on another phone.',
+    expired: 'Your session has ended. Sign in again: your tracking is still on this phone.',
+    phone: {
+      tab: 'Phone',
+      label: 'Phone number',
+      hint: 'Example: {{examplePhoneNumber}}, with or without {{callingCode}}',
+    },
+    email: { tab: 'E-mail', label: 'E-mail address', hint: 'The message does not mention health.' },
+    requestCode: 'Get my code',
+    guest: 'Continue without an account',
+    guestHint: 'Your tracking stays on this phone.',
+  },
+  code: {
+    header: 'Your code',
+    title: 'Check your messages',
+    message: 'A code is on its way to {{identifier}}. It is valid for 10 minutes.',
+    label: '6-digit code',
+    submit: 'Confirm',
+    resend: 'Send a new code',
+    resendIn: 'You can ask for a new code in {{seconds}} s',
+    resent: 'A new code is on its way.',
+  },
+  guestRecords: {
+    title: 'Is this tracking yours?',
+    message:
+      'Someone tracked on this phone without an account. If you do not add it to your account, it stays here, apart.',
+    adopt: 'Yes, add it to my account',
+    decline: 'No, keep it apart',
+  },
+};
+
+export const onboardingErrors: typeof fr.onboardingErrors = {
+  email_invalid: 'Check the address. It should look like name@example.com.',
+  phone_invalid: 'Check the number: we need every digit of your mobile number.',
+  phone_needs_ten_digits: 'Ivorian numbers now have 10 digits. Add 01, 05 or 07 at the start.',
+  phone_country_unsupported:
+    'SMS goes only to Benin, Burkina Faso, Côte d’Ivoire and Togo. Use an e-mail address.',
+  code_incorrect: 'That is not the right code. Check your latest message.',
+  code_expired: 'This code no longer works. Ask for a new one.',
+  sms_unavailable: 'Codes cannot be sent by SMS. Use an e-mail address.',
+  delivery_failed: 'The code could not be sent. Try again in a moment.',
+};

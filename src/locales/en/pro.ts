@@ -1,0 +1,5 @@
+import type * as fr from '../fr/pro';
+
+export const pro: typeof fr.pro = {};
+
+export const proErrors: typeof fr.proErrors = {};

@@ -1,0 +1,3 @@
+import type * as fr from '../fr/urgentHelp';
+
+export const urgentHelp: typeof fr.urgentHelp = {};

@@ -1,0 +1,3 @@
+import type * as fr from '../fr/visits';
+
+export const visits: typeof fr.visits = {};

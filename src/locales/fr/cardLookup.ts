@@ -1,0 +1,3 @@
+export const cardLookup = {};
+
+export const cardLookupErrors = {};

@@ -1,0 +1,3 @@
+export const consultation = {};
+
+export const consultationErrors = {};

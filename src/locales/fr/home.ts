@@ -1,0 +1,9 @@
+export const home = {
+  greeting: 'Bonjour {{name}}',
+  shortcuts: {
+    assistant: { title: 'Assistant', subtitle: 'Posez votre question, à toute heure.' },
+    booking: { title: 'Rendez-vous', subtitle: 'Parlez à un soignant, par écrit ou en vidéo.' },
+    learn: { title: 'Apprendre', subtitle: 'Des réponses simples, à lire ou à écouter.' },
+  },
+  trackingTitle: 'Mon suivi',
+};

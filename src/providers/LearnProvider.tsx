@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function LearnProvider({ children }: { children: ReactNode }): ReactNode {
+  return children;
+}

@@ -1,0 +1,1 @@
+export type ConsultationServices = Record<never, never>;

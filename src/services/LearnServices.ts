@@ -1,0 +1,7 @@
+export interface FileStore {
+  deleteAccountFiles(accountId: string): Promise<void>;
+}
+
+export interface LearnServices {
+  files: FileStore;
+}

@@ -1,0 +1,5 @@
+import type { CardServices } from '../../CardServices';
+
+export function createCardServices(): CardServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ConsultationServices } from '../../ConsultationServices';
+
+export function createConsultationServices(): ConsultationServices {
+  return {};
+}

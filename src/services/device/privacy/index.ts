@@ -1,0 +1,5 @@
+import type { PrivacyServices } from '../../PrivacyServices';
+
+export function createPrivacyServices(): PrivacyServices {
+  return {};
+}

@@ -1,0 +1,38 @@
+import { SINGLETON_RECORD_ID } from '@shared/records';
+
+import { hasEncryptedStorage, openEncryptedStorage } from '@/lib/storage/encryptedStorage';
+import { UnreadableKeyError } from '@/lib/storage/errors';
+import { findLocalRecord, type LocalRecord } from '@/lib/sync/records';
+import type { StorageServices } from '@/services/StorageServices';
+
+import { GUEST_ACCOUNT_ID, type Account } from './account';
+import { readStoredRecords } from './recordStore';
+
+const EARLIEST_UPDATED_AT = new Date(0).toISOString();
+
+/** Returns what was entered on this phone without an account. Unreadable data is left as it is. */
+export async function readGuestRecords(services: StorageServices): Promise<LocalRecord[]> {
+  if (!(await hasEncryptedStorage(services, GUEST_ACCOUNT_ID))) {
+    return [];
+  }
+  try {
+    const storage = await openEncryptedStorage(services, GUEST_ACCOUNT_ID);
+    return readStoredRecords(storage).filter((record) => record.data && record.type !== 'reminder');
+  } catch (error) {
+    if (error instanceof UnreadableKeyError) {
+      return [];
+    }
+    throw error;
+  }
+}
+
+/** Copies guest records into `account`. Settings that the account already has, on any device, win. */
+export function adoptGuestRecords(account: Account, guestRecords: LocalRecord[]): Promise<void> {
+  return account.records.replica.commitRecords((snapshot) =>
+    guestRecords
+      .filter((record) => !findLocalRecord(snapshot, record))
+      .map((record) =>
+        record.id === SINGLETON_RECORD_ID ? { ...record, updatedAt: EARLIEST_UPDATED_AT } : record,
+      ),
+  );
+}
