@@ -1,0 +1,14 @@
+export const EMERGENCY_CATEGORIES = [
+  'suicide',
+  'poisoning',
+  'sexualViolence',
+  'physicalViolence',
+  'abortion',
+  'newborn',
+  'postpartum',
+  'pregnancy',
+  // A danger sign in a message that does not say who has it.
+  'dangerSign',
+] as const;
+
+export type EmergencyCategory = (typeof EMERGENCY_CATEGORIES)[number];
