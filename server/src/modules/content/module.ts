@@ -1,3 +1,8 @@
 import type { ServerModule } from '../serverModule.ts';
+import { registerContentCommands } from './commands.ts';
+import { listContentRoute } from './routes.ts';
 
-export const contentModule: ServerModule = { routes: [] };
+export const contentModule: ServerModule = {
+  routes: [listContentRoute],
+  registerCommands: registerContentCommands,
+};
