@@ -1,4 +1,6 @@
 import type { ServerModule } from '../serverModule.ts';
-import { getProfileRoute, updateProfileRoute } from './routes.ts';
+import { changeIdentifierRoute, getProfileRoute, updateProfileRoute } from './routes.ts';
 
-export const accountModule: ServerModule = { routes: [getProfileRoute, updateProfileRoute] };
+export const accountModule: ServerModule = {
+  routes: [getProfileRoute, updateProfileRoute, changeIdentifierRoute],
+};

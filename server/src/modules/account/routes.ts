@@ -1,5 +1,7 @@
 import { createHttpError } from '../../http/errors.ts';
 import { defineRoute } from '../../http/route.ts';
+import { identifierChangeSchema } from '../auth/schemas.ts';
+import { changeIdentifier } from './changeIdentifier.ts';
 import { profilePatchSchema, userSchema } from './schemas.ts';
 import { getUser, serializeUser, updateProfile } from './service.ts';
 
@@ -28,4 +30,15 @@ export const updateProfileRoute = defineRoute({
     }
     return serializeUser(await updateProfile(db, caller.userId, body));
   },
+});
+
+export const changeIdentifierRoute = defineRoute({
+  operationId: 'changeIdentifier',
+  method: 'put',
+  path: '/me/identifier',
+  summary: "Replace the caller's phone number or e-mail address, with a code sent to the new one",
+  body: identifierChangeSchema,
+  response: userSchema,
+  handle: async ({ caller, body }, dependencies) =>
+    serializeUser(await changeIdentifier(dependencies, caller.userId, body)),
 });

@@ -7,7 +7,13 @@ export const AUTH_ERROR_STATUSES = {
   phone_country_unsupported: 400,
   code_incorrect: 400,
   code_expired: 400,
+  account_deleted: 401,
+  pin_required: 403,
+  pin_incorrect: 403,
+  pin_reset_needs_operator: 403,
+  identifier_taken: 409,
   sms_unavailable: 422,
+  pin_throttled: 429,
   delivery_failed: 502,
 } as const;
 

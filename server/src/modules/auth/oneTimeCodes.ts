@@ -31,6 +31,17 @@ const CODE_MESSAGES: Record<Language, { subject: string; formatText(code: string
   },
 };
 
+function hashCode(
+  { config }: Dependencies,
+  identifier: Identifier,
+  code: string,
+): { identifierHash: string; codeHash: string } {
+  return {
+    identifierHash: hashWithSecret(config, identifier.value),
+    codeHash: hashWithSecret(config, `${identifier.value}:${code}`),
+  };
+}
+
 async function deliverCode(
   { emailSender, smsSender, logger }: Dependencies,
   identifier: Identifier,
@@ -62,15 +73,14 @@ export async function sendCode(
   identifier: Identifier,
   language: Language,
 ): Promise<void> {
-  const { db, clock, config } = dependencies;
+  const { db, clock } = dependencies;
   await enforceRateLimit(dependencies, CODES_PER_IDENTIFIER, identifier.value);
 
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
   await deliverCode(dependencies, identifier, language, code);
 
   const row = {
-    identifierHash: hashWithSecret(config, identifier.value),
-    codeHash: hashWithSecret(config, `${identifier.value}:${code}`),
+    ...hashCode(dependencies, identifier, code),
     attemptCount: 0,
     expiresAt: addMilliseconds(clock.now(), CODE_LIFETIME_MS),
   };
@@ -80,42 +90,49 @@ export async function sendCode(
     .onConflictDoUpdate({ target: oneTimeCodes.identifierHash, set: row });
 }
 
-/** Counts an attempt and deletes the code if it matches. Throws `code_expired` or `code_incorrect`. */
-export async function consumeCode(
-  { db, clock, config }: Dependencies,
+/** Counts an incorrect attempt and leaves a correct code active. Throws `code_expired` or `code_incorrect`. */
+export async function verifyCode(
+  dependencies: Dependencies,
   identifier: Identifier,
   code: string,
 ): Promise<void> {
-  const matchesIdentifier = eq(
-    oneTimeCodes.identifierHash,
-    hashWithSecret(config, identifier.value),
-  );
-  const countedRows = await db
+  const { identifierHash, codeHash } = hashCode(dependencies, identifier, code);
+  const [activeCode] = await dependencies.db
     .update(oneTimeCodes)
-    .set({ attemptCount: sql`${oneTimeCodes.attemptCount} + 1` })
+    .set({
+      attemptCount: sql`${oneTimeCodes.attemptCount} + (${oneTimeCodes.codeHash} <> ${codeHash})::int`,
+    })
     .where(
       and(
-        matchesIdentifier,
-        gt(oneTimeCodes.expiresAt, clock.now()),
+        eq(oneTimeCodes.identifierHash, identifierHash),
+        gt(oneTimeCodes.expiresAt, dependencies.clock.now()),
         lt(oneTimeCodes.attemptCount, MAX_ATTEMPT_COUNT),
       ),
     )
     .returning();
-  if (countedRows.length === 0) {
+  if (!activeCode) {
     throw createAuthError('code_expired', 'identifier has no active code; request a new one');
   }
+  if (activeCode.codeHash !== codeHash) {
+    throw createAuthError('code_incorrect', 'code does not match the active code');
+  }
+}
 
-  const deletedRows = await db
+/** Deletes a code that passed `verifyCode`. Of simultaneous calls, all but one throw `code_expired`. */
+export async function consumeCode(
+  dependencies: Dependencies,
+  identifier: Identifier,
+  code: string,
+): Promise<void> {
+  const { identifierHash, codeHash } = hashCode(dependencies, identifier, code);
+  const deletedRows = await dependencies.db
     .delete(oneTimeCodes)
     .where(
-      and(
-        matchesIdentifier,
-        eq(oneTimeCodes.codeHash, hashWithSecret(config, `${identifier.value}:${code}`)),
-      ),
+      and(eq(oneTimeCodes.identifierHash, identifierHash), eq(oneTimeCodes.codeHash, codeHash)),
     )
     .returning();
   if (deletedRows.length === 0) {
-    throw createAuthError('code_incorrect', 'code does not match the active code');
+    throw createAuthError('code_expired', 'code was already used; request a new one');
   }
 }
 

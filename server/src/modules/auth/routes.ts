@@ -1,15 +1,21 @@
+import { z } from 'zod';
+
 import { enforceRateLimit, type RateLimit } from '../../http/rateLimit.ts';
 import { definePublicRoute, defineRoute } from '../../http/route.ts';
+import { idSchema } from '../../http/schemas.ts';
 import { HOUR_MS } from '../../shared/time.ts';
 import { parseIdentifier } from './identifier.ts';
 import { sendCode } from './oneTimeCodes.ts';
+import { changePin } from './pins.ts';
 import {
   codeRequestSchema,
+  pinChangeSchema,
   sentCodeSchema,
+  sessionSchema,
   signInResultSchema,
   verificationSchema,
 } from './schemas.ts';
-import { revokeSession } from './sessions.ts';
+import { listSessions, revokeSession } from './sessions.ts';
 import { signIn } from './signIn.ts';
 
 // High limits: carriers put thousands of subscribers behind one address.
@@ -18,7 +24,7 @@ const CODES_PER_ADDRESS: RateLimit = {
   maxCount: 300,
   windowMs: HOUR_MS,
 };
-const VERIFICATIONS_PER_ADDRESS: RateLimit = {
+export const VERIFICATIONS_PER_ADDRESS: RateLimit = {
   name: 'verifications-per-address',
   maxCount: 1500,
   windowMs: HOUR_MS,
@@ -57,5 +63,32 @@ export const signOutRoute = defineRoute({
   method: 'post',
   path: '/auth/sign-out',
   summary: "Revoke the caller's session",
-  handle: ({ caller }, { db }) => revokeSession(db, caller.sessionId),
+  handle: ({ caller }, { db }) => revokeSession(db, caller.userId, caller.sessionId),
+});
+
+export const changePinRoute = defineRoute({
+  operationId: 'changePin',
+  method: 'put',
+  path: '/me/pin',
+  summary: "Set, change or remove the caller's PIN, and revoke the other sessions",
+  body: pinChangeSchema,
+  handle: ({ caller, body }, dependencies) => changePin(dependencies, caller, body),
+});
+
+export const listSessionsRoute = defineRoute({
+  operationId: 'listSessions',
+  method: 'get',
+  path: '/me/sessions',
+  summary: "List the caller's signed-in devices",
+  response: z.object({ sessions: z.array(sessionSchema) }),
+  handle: async ({ caller }, { db }) => ({ sessions: await listSessions(db, caller) }),
+});
+
+export const revokeSessionRoute = defineRoute({
+  operationId: 'revokeSession',
+  method: 'delete',
+  path: '/me/sessions/:id',
+  summary: "Sign out one of the caller's devices",
+  params: z.object({ id: idSchema }),
+  handle: ({ caller, params }, { db }) => revokeSession(db, caller.userId, params.id),
 });

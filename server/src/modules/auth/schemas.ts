@@ -4,16 +4,26 @@ import {
   ageBandSchema,
   countrySchema,
   createTextSchema,
+  idSchema,
   instantSchema,
   languageSchema,
 } from '../../http/schemas.ts';
 import { CODE_LENGTH, MAX_IDENTIFIER_LENGTH } from '../../shared/oneTimeCode.ts';
+import { isGuessablePin, PIN_LENGTH } from '../../shared/pin.ts';
+import { MAX_DEVICE_NAME_LENGTH } from '../../shared/session.ts';
 import { userSchema } from '../account/schemas.ts';
 
 export const codeSchema = z
   .string()
   .overwrite((code) => code.replace(/[\s-]/g, ''))
   .regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), `expected ${CODE_LENGTH} digits`);
+
+const pinSchema = z
+  .string()
+  .regex(new RegExp(`^\\d{${PIN_LENGTH}}$`), `expected ${PIN_LENGTH} digits`);
+const currentPinSchema = pinSchema
+  .optional()
+  .meta({ description: 'Required when the account has a PIN' });
 
 export const codeRequestSchema = z.object({
   identifier: createTextSchema(MAX_IDENTIFIER_LENGTH).meta({
@@ -29,9 +39,39 @@ export const sentCodeSchema = z.object({
     .meta({ description: 'The normalized identifier that the code was sent to' }),
 });
 
+/** Shows that the caller receives the messages sent to `identifier`. */
+export const identifierProofSchema = codeRequestSchema
+  .omit({ language: true })
+  .extend({ code: codeSchema });
+
+export const identifierChangeSchema = identifierProofSchema.extend({ pin: currentPinSchema });
+
+export const pinChangeSchema = z.object({
+  currentPin: currentPinSchema,
+  newPin: pinSchema
+    .refine(
+      (pin) => !isGuessablePin(pin),
+      'expected neither one repeated digit nor a run of digits',
+    )
+    .nullable()
+    .meta({ description: 'Null removes the PIN' }),
+});
+
+export const sessionSchema = z
+  .object({
+    id: idSchema,
+    deviceName: z.string(),
+    createdAt: instantSchema,
+    lastUsedAt: instantSchema,
+    isCurrent: z.boolean(),
+  })
+  .meta({ id: 'Session' });
+
 /** `country`, `language` and `ageBand` fill a new account and never overwrite an existing one. */
 export const verificationSchema = codeRequestSchema.extend({
   code: codeSchema,
+  pin: currentPinSchema,
+  deviceName: createTextSchema(MAX_DEVICE_NAME_LENGTH).optional(),
   ageBand: ageBandSchema,
   consentVersion: z
     .int()
@@ -46,3 +86,7 @@ export const signInResultSchema = z
 
 export type Verification = z.infer<typeof verificationSchema>;
 export type SignInResult = z.infer<typeof signInResultSchema>;
+export type IdentifierProof = z.infer<typeof identifierProofSchema>;
+export type IdentifierChange = z.infer<typeof identifierChangeSchema>;
+export type PinChange = z.infer<typeof pinChangeSchema>;
+export type Session = z.infer<typeof sessionSchema>;

@@ -1,18 +1,21 @@
 import { createHash, randomBytes } from 'node:crypto';
 
-import { eq, lte, sql } from 'drizzle-orm';
+import { and, desc, eq, lte, ne, sql } from 'drizzle-orm';
 
 import type { Database, Queryable } from '../../db/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { createHttpError } from '../../http/errors.ts';
 import type { Role } from '../../shared/profile.ts';
 import { addMilliseconds, DAY_MS, HOUR_MS } from '../../shared/time.ts';
-import { users } from '../account/tables.ts';
-import { sessions } from './tables.ts';
+import { users, type UserRow } from '../account/tables.ts';
+import { createAuthError } from './errors.ts';
+import type { Session } from './schemas.ts';
+import { deletedAccountTokens, sessions } from './tables.ts';
 
 const SESSION_IDLE_TIMEOUT_MS = 90 * DAY_MS;
 /** `lastUsedAt` is written at most this often, so that most requests only read. */
 const LAST_USED_RESOLUTION_MS = HOUR_MS;
+const MAX_LISTED_SESSION_COUNT = 100;
 
 /** The authenticated user. The revisions let a no-change sync finish with this one query. */
 export interface Caller {
@@ -25,8 +28,10 @@ export interface Caller {
   bookingsRevision: number;
 }
 
+type CallerRow = Caller & Pick<UserRow, 'deletionRequestedAt' | 'deletionScheduledFor'>;
+
 interface CallerQuery {
-  execute(parameters: { tokenHash: string }): Promise<Caller[]>;
+  execute(parameters: { tokenHash: string }): Promise<CallerRow[]>;
 }
 
 const callerQueries = new WeakMap<Database, CallerQuery>();
@@ -44,6 +49,8 @@ function getCallerQuery(db: Database): CallerQuery {
         recordsRevision: users.recordsRevision,
         profileRevision: users.profileRevision,
         bookingsRevision: users.bookingsRevision,
+        deletionRequestedAt: users.deletionRequestedAt,
+        deletionScheduledFor: users.deletionScheduledFor,
       })
       .from(sessions)
       .innerJoin(users, eq(users.id, sessions.userId))
@@ -58,11 +65,16 @@ export function hashToken(token: string): string {
 }
 
 /** Returns the new session's bearer token. Only its hash is stored. */
-export async function createSession(db: Queryable, userId: string, now: Date): Promise<string> {
+export async function createSession(
+  db: Queryable,
+  userId: string,
+  now: Date,
+  deviceName = '',
+): Promise<string> {
   const token = randomBytes(32).toString('base64url');
   await db
     .insert(sessions)
-    .values({ userId, tokenHash: hashToken(token), createdAt: now, lastUsedAt: now });
+    .values({ userId, tokenHash: hashToken(token), deviceName, createdAt: now, lastUsedAt: now });
   return token;
 }
 
@@ -70,7 +82,14 @@ export async function authenticateToken(
   { db, clock }: Dependencies,
   token: string,
 ): Promise<Caller> {
-  const [caller] = await getCallerQuery(db).execute({ tokenHash: hashToken(token) });
+  const tokenHash = hashToken(token);
+  const [caller] = await getCallerQuery(db).execute({ tokenHash });
+  const isAccountDeleted = caller
+    ? caller.deletionRequestedAt !== null
+    : (await db.$count(deletedAccountTokens, eq(deletedAccountTokens.tokenHash, tokenHash))) > 0;
+  if (isAccountDeleted) {
+    throw createAuthError('account_deleted', 'token belongs to a deleted account');
+  }
   if (!caller) {
     throw createHttpError('unauthorized', 'token is unknown or revoked');
   }
@@ -82,11 +101,53 @@ export async function authenticateToken(
   if (idleMs >= LAST_USED_RESOLUTION_MS) {
     await db.update(sessions).set({ lastUsedAt: now }).where(eq(sessions.id, caller.sessionId));
   }
+  if (caller.deletionScheduledFor) {
+    await db.update(users).set({ deletionScheduledFor: null }).where(eq(users.id, caller.userId));
+  }
   return caller;
 }
 
-export async function revokeSession(db: Queryable, sessionId: string): Promise<void> {
-  await db.delete(sessions).where(eq(sessions.id, sessionId));
+/** Most recently used first. */
+export async function listSessions(db: Queryable, caller: Caller): Promise<Session[]> {
+  const rows = await db
+    .select()
+    .from(sessions)
+    .where(eq(sessions.userId, caller.userId))
+    .orderBy(desc(sessions.lastUsedAt))
+    .limit(MAX_LISTED_SESSION_COUNT);
+  return rows.map(({ id, deviceName, createdAt, lastUsedAt }) => ({
+    id,
+    deviceName,
+    createdAt: createdAt.toISOString(),
+    lastUsedAt: lastUsedAt.toISOString(),
+    isCurrent: id === caller.sessionId,
+  }));
+}
+
+/** Does nothing unless the session belongs to `userId`. */
+export async function revokeSession(
+  db: Queryable,
+  userId: string,
+  sessionId: string,
+): Promise<void> {
+  await db.delete(sessions).where(and(eq(sessions.userId, userId), eq(sessions.id, sessionId)));
+}
+
+export async function revokeOtherSessions(db: Queryable, caller: Caller): Promise<void> {
+  await db
+    .delete(sessions)
+    .where(and(eq(sessions.userId, caller.userId), ne(sessions.id, caller.sessionId)));
+}
+
+/** The revoked tokens answer `account_deleted` from then on. */
+export async function revokeSessionsOfDeletedUser(db: Queryable, userId: string): Promise<void> {
+  const revokedTokens = await db
+    .delete(sessions)
+    .where(eq(sessions.userId, userId))
+    .returning({ tokenHash: sessions.tokenHash });
+  if (revokedTokens.length > 0) {
+    await db.insert(deletedAccountTokens).values(revokedTokens);
+  }
 }
 
 export async function deleteExpiredSessions({ db, clock }: Dependencies): Promise<void> {

@@ -18,8 +18,23 @@ export const sessions = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
     tokenHash: text().notNull().unique('sessions_token_hash_unique'),
+    deviceName: text().notNull().default(''),
     createdAt: timestamp(INSTANT).notNull(),
     lastUsedAt: timestamp(INSTANT).notNull(),
   },
   (table) => [index('sessions_user_id_index').on(table.userId)],
 );
+
+export const pins = pgTable('pins', {
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id, { onDelete: 'cascade' }),
+  pinHash: text().notNull(),
+  failureCount: integer().notNull().default(0),
+  throttledUntil: timestamp(INSTANT),
+});
+
+/** Outlives the purge, with no link to a user, so that a device that reconnects late still wipes itself. */
+export const deletedAccountTokens = pgTable('deleted_account_tokens', {
+  tokenHash: text().primaryKey(),
+});

@@ -1,0 +1,34 @@
+import { and, eq, isNull, lte } from 'drizzle-orm';
+
+import type { Queryable } from '../../db/database.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { addMilliseconds, DAY_MS } from '../../shared/time.ts';
+import { users } from '../account/tables.ts';
+import { revokeSessionsOfDeletedUser } from '../auth/sessions.ts';
+
+/** Lets the other party see a cancelled booking, and leaves 23 of the 30 days for backups to expire. */
+export const PURGE_DELAY_MS = 7 * DAY_MS;
+
+/** Closes the account and frees its identifier. `purgeDeletedUsers` removes its rows later. */
+export async function requestDeletion(
+  transaction: Queryable,
+  userId: string,
+  now: Date,
+): Promise<void> {
+  await transaction
+    .update(users)
+    .set({ deletionRequestedAt: now, deletionScheduledFor: null, phone: null, email: null })
+    .where(and(eq(users.id, userId), isNull(users.deletionRequestedAt)));
+  await revokeSessionsOfDeletedUser(transaction, userId);
+}
+
+/** Foreign keys cascade from `users` to every table. One statement per user keeps locks short. */
+export async function purgeDeletedUsers({ db, clock }: Dependencies): Promise<void> {
+  const dueUsers = await db
+    .select({ id: users.id })
+    .from(users)
+    .where(lte(users.deletionRequestedAt, addMilliseconds(clock.now(), -PURGE_DELAY_MS)));
+  for (const { id } of dueUsers) {
+    await db.delete(users).where(eq(users.id, id));
+  }
+}
