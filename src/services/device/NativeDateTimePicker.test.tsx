@@ -1,0 +1,57 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import { NativeDateTimePicker } from './NativeDateTimePicker';
+
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'InlinePicker',
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
+
+const ACTIONS_BY_PLATFORM = {
+  android: {
+    confirmDate: (date) => DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, date),
+    cancelPicker: () => DateTimePickerAndroid.open.mock.lastCall[0].onDismiss(),
+  },
+  ios: {
+    confirmDate(date) {
+      fireEvent(screen.UNSAFE_getByType('InlinePicker'), 'valueChange', {}, date);
+      fireEvent.press(screen.getByText('OK'));
+    },
+    cancelPicker: () => fireEvent.press(screen.getByText('Annuler')),
+  },
+};
+const { confirmDate, cancelPicker } = ACTIONS_BY_PLATFORM[Platform.OS];
+
+function renderPicker() {
+  const handlers = { onConfirm: jest.fn(), onCancel: jest.fn() };
+  render(
+    <NativeDateTimePicker
+      mode="date"
+      value={new Date('2027-03-22')}
+      language="fr"
+      confirmLabel="OK"
+      cancelLabel="Annuler"
+      {...handlers}
+    />,
+  );
+  return handlers;
+}
+
+it('confirms the selected date', () => {
+  const { onConfirm } = renderPicker();
+
+  confirmDate(new Date('2027-03-01'));
+
+  expect(onConfirm).toHaveBeenCalledWith(new Date('2027-03-01'));
+});
+
+it('reports a cancellation', () => {
+  const { onCancel } = renderPicker();
+
+  cancelPicker();
+
+  expect(onCancel).toHaveBeenCalledTimes(1);
+});
