@@ -21,7 +21,7 @@ import type { Replica } from '@/lib/sync/syncRecords';
 
 import type { StoredValue, ValueStore } from './valueStore';
 
-const RECORD_KEY_PREFIX = 'record/';
+export const RECORD_KEY_PREFIX = 'record/';
 const SYNC_CURSOR: StoredValue<number> = { key: 'syncCursor', initialValue: 0 };
 
 /** An account's synced records. Each write persists first, and updates the screen only then. */

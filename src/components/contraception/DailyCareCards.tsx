@@ -1,3 +1,21 @@
-export function DailyCareCards(): null {
-  return null;
+import type { ReactElement } from 'react';
+
+import { useRecordSnapshot } from '@/hooks/useRecords';
+import { findDailySchedule } from '@/lib/contraception/dailySchedule';
+import { findCurrentContraception } from '@/lib/contraception/methods';
+
+import { IntakeCard } from './IntakeCard';
+import { RenewalNotice } from './RenewalNotice';
+
+/** What her contraception or supplement asks of her today, on Home. */
+export function DailyCareCards(): ReactElement {
+  const records = useRecordSnapshot();
+  const schedule = findDailySchedule(records);
+  const renewalDate = findCurrentContraception(records)?.renewalDate;
+  return (
+    <>
+      {schedule?.isReminderEnabled && <IntakeCard schedule={schedule} />}
+      {renewalDate ? <RenewalNotice renewalDate={renewalDate} /> : null}
+    </>
+  );
 }

@@ -29,6 +29,9 @@ export function CycleTracker(): ReactElement {
       )}
       <CycleCalendar overview={overview} />
       {reason !== 'pregnant' && <LogPeriodButton overview={overview} />}
+      {overview.prediction && !overview.isFertileWindowShown && (
+        <Notice accent="assistant" text={t('contraception.fertileWindowHidden')} />
+      )}
       <CycleAdvice />
       <RowCard>
         <ListRow
@@ -44,6 +47,11 @@ export function CycleTracker(): ReactElement {
           title={t('cycle.history.title')}
           subtitle={t('cycle.history.subtitle')}
           onPress={() => router.push('/cycle/history')}
+        />
+        <ListRow
+          leading={<IconCircle name="shield" accent="assistant" />}
+          title={t('contraception.title')}
+          onPress={() => router.push('/contraception')}
         />
         <ListRow
           leading={<IconCircle name="bell" accent="warning" />}

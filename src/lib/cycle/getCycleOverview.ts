@@ -1,3 +1,4 @@
+import { usesHormonalMethod } from '../contraception/methods';
 import { addDays, type CalendarDate } from '../dates';
 import { getSettings, listEntities, type Entity, type RecordSnapshot } from '../sync/records';
 import { sortPeriods, type Period } from './analyzeCycles';
@@ -33,7 +34,7 @@ export function getCycleOverview(records: RecordSnapshot, today: CalendarDate): 
     prediction,
     noPredictionReason: getNoPredictionReason(input),
     periodLength: prediction?.periodLength ?? settings.avgPeriodLength,
-    isFertileWindowShown: prediction !== null,
+    isFertileWindowShown: prediction !== null && !usesHormonalMethod(records),
   };
 }
 

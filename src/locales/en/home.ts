@@ -7,5 +7,10 @@ export const home: typeof fr.home = {
     booking: { title: 'Book', subtitle: 'Talk to a health worker by chat or video.' },
     learn: { title: 'Learn', subtitle: 'Simple answers to read or listen to.' },
   },
+  me: {
+    card: 'My health card',
+    cardHint: 'To show at the health centre',
+    pregnancy: 'Pregnancy and baby',
+  },
   trackingTitle: 'My tracking',
 };

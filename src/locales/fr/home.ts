@@ -5,5 +5,10 @@ export const home = {
     booking: { title: 'Rendez-vous', subtitle: 'Parlez à un soignant, par écrit ou en vidéo.' },
     learn: { title: 'Apprendre', subtitle: 'Des réponses simples, à lire ou à écouter.' },
   },
+  me: {
+    card: 'Ma carte de santé',
+    cardHint: 'À montrer au centre de santé',
+    pregnancy: 'Grossesse et bébé',
+  },
   trackingTitle: 'Mon suivi',
 };

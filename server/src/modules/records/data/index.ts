@@ -18,6 +18,7 @@ export const recordDataByTypeSchema = z.object({
 export type RecordDataByType = z.infer<typeof recordDataByTypeSchema>;
 
 export const SINGLETON_RECORD_TYPES: ReadonlySet<string> = new Set([
+  'contraception',
   'cycleSettings',
   'healthCard',
   'preferences',
