@@ -20,6 +20,28 @@ export function getGestationalAge(lmpDate: CalendarDate, today: CalendarDate): G
   return { weeks: Math.floor(dayCount / DAYS_PER_WEEK), days: dayCount % DAYS_PER_WEEK };
 }
 
+/** Holds more than one pregnancy only while a conflict between devices is unresolved. */
+export function listActivePregnancies(pregnancies: readonly Pregnancy[]): Pregnancy[] {
+  return pregnancies
+    .filter(({ status }) => status === 'active')
+    .sort((first, second) => first.lmpDate.localeCompare(second.lmpDate));
+}
+
+/** Returns `pregnancyId` and the ids of the duplicates merged into it, directly or not. */
+export function listMergedPregnancyIds(
+  pregnancies: readonly Pregnancy[],
+  pregnancyId: string,
+): string[] {
+  const ids = new Set([pregnancyId]);
+  // Iterating a Set also visits the ids added meanwhile, once each.
+  for (const parentId of ids) {
+    pregnancies
+      .filter(({ mergedIntoId }) => mergedIntoId === parentId)
+      .forEach(({ id }) => ids.add(id));
+  }
+  return [...ids];
+}
+
 /** A merged duplicate has no `endedDate`, so it never counts as a pregnancy that ended. */
 function hasEnded(pregnancy: Pregnancy): pregnancy is EndedPregnancy {
   return pregnancy.status === 'ended' && pregnancy.endedDate !== null;

@@ -1,3 +1,148 @@
 import type * as fr from '../fr/pregnancy';
+import { pregnancyWeeks } from './pregnancyWeeks';
 
-export const pregnancy: typeof fr.pregnancy = {};
+export const pregnancy: typeof fr.pregnancy = {
+  sections: { cycle: 'Cycle', pregnancy: 'Pregnancy' },
+  trackingOff: {
+    message: 'Tracking is off: it does not show on Home and sends no reminders.',
+    action: 'Turn tracking on',
+  },
+  empty: {
+    title: 'Are you expecting a baby?',
+    message: 'Follow each week and plan your visits, even without signal.',
+    action: 'Track my pregnancy',
+  },
+  previous: { title: 'My last pregnancy', subtitle: 'Birth on {{date}}' },
+  stopped: {
+    title: 'Take all the time you need',
+    message: 'Tracking and its reminders have stopped.',
+    support: 'Looking after myself',
+    startAgain: 'Start tracking again',
+  },
+  dueDate: 'Baby due on {{date}}',
+  lmpDate: 'Last period on {{date}}',
+  correctDates: 'Correct my dates',
+  summary: { dueDate: 'Baby due\non {{date}}', pastDue: 'Past the due date' },
+  trimesters: { first: '1st trimester', second: '2nd trimester', third: '3rd trimester' },
+  units: { weeks_one: 'week', weeks_other: 'weeks' },
+  remainders: { days_one: 'and {{count}} day', days_other: 'and {{count}} days' },
+  bloodGroup: {
+    label: 'Blood group',
+    selfReported: '{{bloodGroup}} · self-reported',
+    missing: 'Add it if you know it',
+    unknown: 'I don’t know',
+    hint: 'This is self-reported. The health centre must check it.',
+  },
+  form: {
+    title: 'My pregnancy',
+    dateSource: 'Which date do you know?',
+    missingDate: 'Choose a date.',
+    preview_one: 'You are {{count}} week pregnant.',
+    preview_other: 'You are {{count}} weeks pregnant.',
+    lmpDate: {
+      choice: 'Last period',
+      label: 'First day of your last period',
+      hint: 'Not sure? Choose a close date. You can correct it later.',
+      future: 'This date has not come yet. Choose a past day.',
+      tooOld: 'This date is more than 44 weeks ago. Check the month and the year.',
+    },
+    dueDate: {
+      choice: 'Due date',
+      label: 'Expected date of birth',
+      hint: 'It is written in your health booklet or on the scan.',
+      future: 'This date is more than 40 weeks away. Check the month and the year.',
+      tooOld: 'This date passed more than 4 weeks ago. Check the month and the year.',
+    },
+  },
+  deletion: {
+    action: 'Delete this record',
+    question: 'Delete this record?',
+    message: 'Its dates, its visits and their notes will be erased for good.',
+    confirm: 'Yes, delete',
+  },
+  conflict: {
+    title: 'Which date is right?',
+    message: 'Tracking was started on more than one phone. All your visits will be kept.',
+  },
+  lateTerm: {
+    title: 'Are you still pregnant?',
+    message:
+      'If so, go to the maternity ward today, even if all is well. From 41 weeks you need a check.',
+    hasEnded: 'No, I am no longer pregnant',
+    correctDates: 'My dates are wrong',
+  },
+  ending: {
+    open: 'My pregnancy has ended',
+    title: 'End of pregnancy',
+    question: 'What happened?',
+    reasons: {
+      birth: 'My baby was born',
+      loss: 'I lost my pregnancy or my baby',
+      other: 'Another reason',
+    },
+    birthDate: 'Date of birth',
+    date: 'Which day?',
+    hint: 'Reminders of prenatal visits will stop. You can undo this.',
+    errors: {
+      missingReason: 'Choose an answer.',
+      future: 'This date has not come yet.',
+      beforeStart: 'This date is before the start of the pregnancy.',
+    },
+  },
+  outcomes: {
+    birth: {
+      title: 'Congratulations!',
+      message: 'Rest and let others help. The first days matter, for your baby and for you.',
+    },
+    loss: {
+      title: 'We are so sorry',
+      message:
+        'It is not your fault. Take all the time you need. The reminders for it have stopped.',
+    },
+    other: {
+      title: 'Tracking has stopped',
+      message: 'You have nothing to explain. Look after yourself in the days ahead.',
+    },
+  },
+  aftercare: {
+    signsTitle: 'Any of these signs? Go to the health centre at once',
+    reportSign: 'I have one of these signs',
+    talk: 'Talk to someone',
+    talkHint: 'A health worker can listen, whenever you wish.',
+  },
+  reopening: {
+    action: 'This is a mistake',
+    question: 'Resume tracking this pregnancy?',
+    message: 'You will get back your dates, your visits and their reminders.',
+    confirm: 'Yes, resume',
+  },
+  weekly: {
+    current: 'This week',
+    title: 'At {{week}} weeks',
+    previous: 'Previous week',
+    next: 'Next week',
+    body: 'Your body',
+    advice: 'One thing to do',
+  },
+  sizes: {
+    rice: 'Baby is no bigger than a grain of rice',
+    bean: 'Baby is as big as a bean',
+    peanut: 'Baby is as big as a groundnut',
+    sheaNut: 'Baby is as big as a shea nut',
+    lime: 'Baby is as big as a lime',
+    tomato: 'Baby is as big as a tomato',
+    onion: 'Baby is as big as an onion',
+    orange: 'Baby is as big as an orange',
+    avocado: 'Baby is as big as an avocado',
+    mango: 'Baby is as big as a mango',
+    plantain: 'Baby is as long as a plantain',
+    corn: 'Baby is as long as a large ear of maize',
+    eggplant: 'Baby is as long as a large aubergine',
+    coconut: 'Baby is as heavy as a coconut',
+    pineapple: 'Baby is as heavy as a pineapple',
+    papaya: 'Baby is as heavy as a large pawpaw',
+    yam: 'Baby is as heavy as a big yam',
+    watermelon: 'Baby is as heavy as a watermelon',
+  },
+  weeks: pregnancyWeeks,
+};

@@ -1,1 +1,148 @@
-export const pregnancy = {};
+import { pregnancyWeeks } from './pregnancyWeeks';
+
+export const pregnancy = {
+  sections: { cycle: 'Cycle', pregnancy: 'Grossesse' },
+  trackingOff: {
+    message: 'Le suivi est désactivé : il ne s’affiche pas à l’accueil et n’envoie pas de rappel.',
+    action: 'Activer le suivi',
+  },
+  empty: {
+    title: 'Vous attendez un bébé ?',
+    message: 'Suivez chaque semaine et préparez vos visites, même sans réseau.',
+    action: 'Suivre ma grossesse',
+  },
+  previous: { title: 'Ma dernière grossesse', subtitle: 'Naissance le {{date}}' },
+  stopped: {
+    title: 'Prenez le temps qu’il vous faut',
+    message: 'Le suivi et ses rappels sont arrêtés.',
+    support: 'Prendre soin de moi',
+    startAgain: 'Commencer un nouveau suivi',
+  },
+  dueDate: 'Naissance prévue le {{date}}',
+  lmpDate: 'Dernières règles le {{date}}',
+  correctDates: 'Corriger mes dates',
+  summary: { dueDate: 'Naissance prévue\nle {{date}}', pastDue: 'Terme dépassé' },
+  trimesters: { first: '1er trimestre', second: '2e trimestre', third: '3e trimestre' },
+  units: { weeks_one: 'semaine', weeks_other: 'semaines' },
+  remainders: { days_one: 'et {{count}} jour', days_other: 'et {{count}} jours' },
+  bloodGroup: {
+    label: 'Groupe sanguin',
+    selfReported: '{{bloodGroup}} · déclaré par vous',
+    missing: 'À ajouter si vous le connaissez',
+    unknown: 'Je ne sais pas',
+    hint: 'C’est vous qui le déclarez. Le centre de santé doit le vérifier.',
+  },
+  form: {
+    title: 'Ma grossesse',
+    dateSource: 'Quelle date connaissez-vous ?',
+    missingDate: 'Choisissez une date.',
+    preview_one: 'Vous êtes à {{count}} semaine de grossesse.',
+    preview_other: 'Vous êtes à {{count}} semaines de grossesse.',
+    lmpDate: {
+      choice: 'Mes règles',
+      label: 'Premier jour des dernières règles',
+      hint: 'Pas sûre ? Choisissez une date proche. Vous pourrez la corriger.',
+      future: 'Cette date n’est pas encore arrivée. Choisissez un jour passé.',
+      tooOld: 'Cette date remonte à plus de 44 semaines. Vérifiez le mois et l’année.',
+    },
+    dueDate: {
+      choice: 'Date prévue',
+      label: 'Date prévue de la naissance',
+      hint: 'Elle est écrite dans votre carnet ou sur l’échographie.',
+      future: 'Cette date est dans plus de 40 semaines. Vérifiez le mois et l’année.',
+      tooOld: 'Cette date est passée depuis plus de 4 semaines. Vérifiez le mois et l’année.',
+    },
+  },
+  deletion: {
+    action: 'Supprimer ce suivi',
+    question: 'Supprimer ce suivi ?',
+    message: 'Ses dates, ses visites et leurs notes seront effacées pour de bon.',
+    confirm: 'Oui, supprimer',
+  },
+  conflict: {
+    title: 'Quelle date est la bonne ?',
+    message: 'Le suivi a été commencé sur plusieurs téléphones. Toutes vos visites seront gardées.',
+  },
+  lateTerm: {
+    title: 'Êtes-vous toujours enceinte ?',
+    message:
+      'Si oui, allez à la maternité aujourd’hui, même si tout va bien. À partir de 41 semaines, il faut un contrôle.',
+    hasEnded: 'Non, je ne suis plus enceinte',
+    correctDates: 'Mes dates sont fausses',
+  },
+  ending: {
+    open: 'Ma grossesse est terminée',
+    title: 'Fin de la grossesse',
+    question: 'Que s’est-il passé ?',
+    reasons: {
+      birth: 'Mon bébé est né',
+      loss: 'J’ai perdu ma grossesse ou mon bébé',
+      other: 'Autre raison',
+    },
+    birthDate: 'Date de naissance',
+    date: 'Quel jour ?',
+    hint: 'Les rappels des visites prénatales s’arrêteront. Vous pourrez revenir en arrière.',
+    errors: {
+      missingReason: 'Choisissez une réponse.',
+      future: 'Cette date n’est pas encore arrivée.',
+      beforeStart: 'Cette date est avant le début de la grossesse.',
+    },
+  },
+  outcomes: {
+    birth: {
+      title: 'Félicitations !',
+      message:
+        'Reposez-vous et faites-vous aider. Les premiers jours comptent, pour bébé comme pour vous.',
+    },
+    loss: {
+      title: 'Nous sommes de tout cœur avec vous',
+      message:
+        'Ce n’est pas votre faute. Prenez le temps qu’il vous faut. Les rappels de ce suivi sont arrêtés.',
+    },
+    other: {
+      title: 'Le suivi est arrêté',
+      message: 'Vous n’avez rien à expliquer. Prenez soin de vous dans les jours qui viennent.',
+    },
+  },
+  aftercare: {
+    signsTitle: 'Un de ces signes ? Allez tout de suite au centre de santé',
+    reportSign: 'J’ai un de ces signes',
+    talk: 'Parler à quelqu’un',
+    talkHint: 'Un soignant peut vous écouter, quand vous le voudrez.',
+  },
+  reopening: {
+    action: 'C’est une erreur',
+    question: 'Reprendre le suivi de la grossesse ?',
+    message: 'Vous retrouverez vos dates, vos visites et leurs rappels.',
+    confirm: 'Oui, reprendre',
+  },
+  weekly: {
+    current: 'Cette semaine',
+    title: 'À {{week}} semaines',
+    previous: 'Semaine précédente',
+    next: 'Semaine suivante',
+    body: 'Votre corps',
+    advice: 'Une chose à faire',
+  },
+  sizes: {
+    rice: 'Bébé n’est pas plus gros qu’un grain de riz',
+    bean: 'Bébé est gros comme un grain de haricot',
+    peanut: 'Bébé est gros comme une arachide',
+    sheaNut: 'Bébé est gros comme une noix de karité',
+    lime: 'Bébé est gros comme un citron vert',
+    tomato: 'Bébé est gros comme une tomate',
+    onion: 'Bébé est gros comme un oignon',
+    orange: 'Bébé est gros comme une orange',
+    avocado: 'Bébé est gros comme un avocat',
+    mango: 'Bébé est gros comme une mangue',
+    plantain: 'Bébé est long comme une banane plantain',
+    corn: 'Bébé est long comme un grand épi de maïs',
+    eggplant: 'Bébé est long comme une grande aubergine',
+    coconut: 'Bébé est lourd comme une noix de coco',
+    pineapple: 'Bébé est lourd comme un ananas',
+    papaya: 'Bébé est lourd comme une grosse papaye',
+    yam: 'Bébé est lourd comme une belle igname',
+    watermelon: 'Bébé est lourd comme une pastèque',
+  },
+  weeks: pregnancyWeeks,
+};

@@ -1,1 +1,114 @@
-export const visits = {};
+export const visits = {
+  kinds: {
+    prenatal: {
+      name: 'Visite prénatale',
+      title: 'Mes visites',
+      next: 'Prochaine visite',
+      upcoming: 'à planifier',
+      showAll: 'Voir toutes les visites',
+      lateStart:
+        'Il n’est jamais trop tard pour commencer. À votre première visite, on fera aussi les examens du début.',
+      footnote:
+        'Huit visites sont conseillées. Si votre sage-femme donne d’autres dates, suivez les siennes.',
+    },
+    postnatal: {
+      name: 'Visite après la naissance',
+      title: 'Après la naissance',
+      next: 'Prochaine visite',
+      upcoming: 'à venir',
+      showAll: 'Voir toutes les visites',
+      lateStart: 'Pas encore vus par un soignant, bébé et vous ? Allez-y dès que vous le pouvez.',
+      footnote: 'Quatre visites sont conseillées, pour vous et pour bébé, même si tout va bien.',
+    },
+    vaccination: {
+      name: 'Vaccination',
+      title: 'Vaccinations',
+      next: 'Prochaine vaccination',
+      upcoming: 'à venir',
+      showAll: 'Voir toutes les vaccinations',
+      lateStart:
+        'Il manque un vaccin ? La plupart se rattrapent. Montrez le carnet au centre de santé.',
+      footnote:
+        'Ces dates sont des suggestions : c’est le carnet de santé de l’enfant qui décide. Dans certains districts, le vaccin contre le paludisme ajoute des visites.',
+    },
+  },
+  additional: 'Autre visite',
+  add: 'Ajouter une autre visite',
+  progress: '{{doneCount}} sur {{totalCount}}',
+  markDone: 'J’y suis allée',
+  markedDone: 'Visite notée comme faite',
+  elapsed: { title: 'Déjà allée avant ?', subtitle: 'Notez les visites de votre carnet.' },
+  status: {
+    done: 'faite',
+    today: 'aujourd’hui',
+    planned_one: 'demain',
+    planned_other: 'dans {{count}} jours',
+    unconfirmed: 'à confirmer',
+    due: 'à faire',
+  },
+  dates: {
+    planned: '{{day}} à {{time}}',
+    target: 'Vers le {{day}}',
+    deadline: 'Avant le {{day}}',
+    due: 'Dès que possible',
+  },
+  form: {
+    description: 'À cette visite',
+    date: 'Date',
+    time: 'Heure',
+    remindersOn: 'Un rappel 24 h avant, puis 2 h avant.',
+    remindersOff: 'Les rappels de visite sont coupés dans vos réglages.',
+    done: 'Cette visite est faite',
+    place: 'Lieu (facultatif)',
+    placePlaceholder: 'Nom du centre de santé',
+    note: 'Note (facultative)',
+    notePlaceholder: 'Une question à poser, un conseil reçu…',
+    delete: 'Supprimer cette visite',
+    deleted: 'Visite supprimée',
+    errors: {
+      beforeStart: 'Choisissez une date à partir du {{date}}.',
+      doneInFuture: 'Cette date n’est pas encore arrivée : la visite ne peut pas être déjà faite.',
+      tooFar: 'Cette date est trop loin. Vérifiez le mois et l’année.',
+    },
+  },
+  contacts: {
+    prenatalWeek12: {
+      title: 'Visite 1',
+      description:
+        'Avant 12 semaines. Groupe sanguin, anémie, urines, tests du VIH, de la syphilis et de l’hépatite B. Fer, acide folique, moustiquaire et vaccin contre le tétanos.',
+    },
+    prenatalWeek20: {
+      title: 'Visite 2',
+      description:
+        'À 20 semaines. Échographie, à faire avant 24 semaines, et protection contre le paludisme.',
+    },
+    prenatalWeek26: {
+      title: 'Visite 3',
+      description:
+        'À 26 semaines. Contrôle de l’anémie et des urines, protection contre le paludisme.',
+    },
+    prenatalWeek30: {
+      title: 'Visite 4',
+      description: 'À 30 semaines. Tension, croissance de bébé et protection contre le paludisme.',
+    },
+    prenatalWeek34: {
+      title: 'Visite 5',
+      description:
+        'À 34 semaines. Tension et urines. Vous préparez l’accouchement avec la sage-femme.',
+    },
+    prenatalWeek36: {
+      title: 'Visite 6',
+      description: 'À 36 semaines. Contrôle de l’anémie et de la position de bébé.',
+    },
+    prenatalWeek38: {
+      title: 'Visite 7',
+      description:
+        'À 38 semaines. Tension et cœur de bébé. On vous explique les signes du travail.',
+    },
+    prenatalWeek40: {
+      title: 'Visite 8',
+      description:
+        'À 40 semaines. Dernier contrôle. Si bébé n’est pas né, il faut revenir à 41 semaines.',
+    },
+  },
+};

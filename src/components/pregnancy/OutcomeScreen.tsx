@@ -1,0 +1,51 @@
+import type { PregnancyEndReason } from '@shared/pregnancy';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BackHeader } from '@/components/Header';
+import type { IllustrationComponent } from '@/components/illustrations/Canvas';
+import { MotherAndBaby } from '@/components/illustrations/pregnancy/MotherAndBaby';
+import { OilLamp } from '@/components/illustrations/pregnancy/OilLamp';
+import { SheaBranch } from '@/components/illustrations/SheaBranch';
+import { Screen } from '@/components/Screen';
+import { StatusView } from '@/components/StatusView';
+import { ConfirmationButton } from '@/components/tracking/ConfirmationButton';
+import { DangerSignsLink } from '@/components/urgentHelp/DangerSignsLink';
+import { useAction } from '@/hooks/useAction';
+import { planPregnancyReopening } from '@/lib/pregnancy/pregnancyChanges';
+import type { EndedPregnancy } from '@/lib/pregnancy/pregnancyState';
+import { useAccount } from '@/providers/AccountProvider';
+
+import { AftercareCards } from './AftercareCards';
+
+const ILLUSTRATIONS: Record<PregnancyEndReason, IllustrationComponent> = {
+  birth: MotherAndBaby,
+  loss: OilLamp,
+  other: SheaBranch,
+};
+
+export function OutcomeScreen({ pregnancy }: { pregnancy: EndedPregnancy }): ReactElement {
+  const { t } = useTranslation();
+  const { records } = useAccount();
+  const reopening = useAction(() => records.applyChanges(planPregnancyReopening(pregnancy)));
+  const reason = pregnancy.endedReason ?? 'other';
+
+  return (
+    <Screen header={<BackHeader title={t('home.trackingTitle')} />}>
+      <StatusView
+        illustration={ILLUSTRATIONS[reason]}
+        title={t(`pregnancy.outcomes.${reason}.title`)}
+        message={t(`pregnancy.outcomes.${reason}.message`)}
+      />
+      {reason === 'birth' ? <DangerSignsLink group="mother" /> : <AftercareCards />}
+      <ConfirmationButton
+        icon="rotate-ccw"
+        label={t('pregnancy.reopening.action')}
+        question={t('pregnancy.reopening.question')}
+        message={t('pregnancy.reopening.message')}
+        confirmLabel={t('pregnancy.reopening.confirm')}
+        onConfirm={reopening.run}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,85 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { Card, RowCard } from '@/components/Card';
+import { IconCircle } from '@/components/Icon';
+import { OilLamp } from '@/components/illustrations/pregnancy/OilLamp';
+import { PregnantWoman } from '@/components/illustrations/PregnantWoman';
+import { ListRow } from '@/components/ListRow';
+import { StatusView } from '@/components/StatusView';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useRecords } from '@/hooks/useRecords';
+import { findActivePregnancy, findLastEndedPregnancy } from '@/lib/pregnancy/pregnancyState';
+
+import { ActivePregnancy } from './ActivePregnancy';
+import { StartPregnancyButton } from './StartPregnancyButton';
+
+/** Follows a pregnancy that ended without a birth, so it shows no picture of a pregnancy or a baby. */
+function StoppedTracker(): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  return (
+    <>
+      <Card>
+        <StatusView
+          illustration={OilLamp}
+          title={t('pregnancy.stopped.title')}
+          message={t('pregnancy.stopped.message')}
+          action={{
+            variant: 'tonal',
+            label: t('pregnancy.stopped.support'),
+            onPress: () => router.push('/pregnancy/end'),
+          }}
+        />
+      </Card>
+      <Button
+        variant="text"
+        label={t('pregnancy.stopped.startAgain')}
+        onPress={() => router.push('/pregnancy/form')}
+      />
+    </>
+  );
+}
+
+export function PregnancyTracker(): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { formatFullDate } = useDateFormatter();
+  const pregnancies = useRecords('pregnancy');
+  const activePregnancy = findActivePregnancy(pregnancies);
+  const endedPregnancy = findLastEndedPregnancy(pregnancies);
+
+  if (activePregnancy) {
+    return <ActivePregnancy pregnancy={activePregnancy} />;
+  }
+  if (endedPregnancy && endedPregnancy.endedReason !== 'birth') {
+    return <StoppedTracker />;
+  }
+  return (
+    <>
+      <Card>
+        <StatusView
+          illustration={PregnantWoman}
+          title={t('pregnancy.empty.title')}
+          message={t('pregnancy.empty.message')}
+        >
+          <StartPregnancyButton />
+        </StatusView>
+      </Card>
+      {endedPregnancy && (
+        <RowCard>
+          <ListRow
+            leading={<IconCircle name="flag" accent="warning" />}
+            title={t('pregnancy.previous.title')}
+            subtitle={t('pregnancy.previous.subtitle', {
+              date: formatFullDate(endedPregnancy.endedDate),
+            })}
+            onPress={() => router.push('/pregnancy/end')}
+          />
+        </RowCard>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import type { IllustrationComponent } from '@/components/illustrations/Canvas';
+import { SPACING } from '@/constants/theme';
+
+const NARROW_WINDOW_WIDTH = 350;
+
+interface AgeHeadlineProps {
+  overline: string;
+  /** Shown in the accent color before `headline`, which is then its unit. */
+  count?: number;
+  headline: string;
+  detail?: string;
+  caption: string;
+  illustration: IllustrationComponent;
+}
+
+/** The age of a pregnancy or a baby, beside a picture. */
+export function AgeHeadline({
+  overline,
+  count,
+  headline,
+  detail,
+  caption,
+  illustration: Picture,
+}: AgeHeadlineProps): ReactElement {
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  return (
+    <View style={styles.row}>
+      <View style={styles.texts}>
+        <AppText variant="label" color="pregnancy">
+          {overline}
+        </AppText>
+        <AppText variant="title" role="heading" maxFontSizeMultiplier={1.3} style={styles.headline}>
+          {count !== undefined && (
+            <AppText variant="title" color="primary" style={styles.headline}>
+              {`${count} `}
+            </AppText>
+          )}
+          {headline}
+        </AppText>
+        {detail ? <AppText>{detail}</AppText> : null}
+        <AppText variant="secondary" style={styles.caption}>
+          {caption}
+        </AppText>
+      </View>
+      <Picture size={isNarrow ? 96 : 124} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  texts: { flex: 1 },
+  headline: { fontSize: 34, lineHeight: 40 },
+  caption: { marginTop: SPACING.sm },
+});

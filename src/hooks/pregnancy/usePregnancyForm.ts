@@ -1,0 +1,66 @@
+import type { BloodGroup } from '@shared/pregnancy';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDraftForm, type DraftForm } from '@/hooks/tracking/useDraftForm';
+import { useToday } from '@/hooks/useNow';
+import { useRecords } from '@/hooks/useRecords';
+import type { CalendarDate } from '@/lib/dates';
+import { getDueDate, validateLmpDate } from '@/lib/pregnancy/pregnancyDates';
+import {
+  findActivePregnancy,
+  findLastEndedPregnancy,
+  type Pregnancy,
+} from '@/lib/pregnancy/pregnancyState';
+import { useAccount } from '@/providers/AccountProvider';
+
+export const DATE_SOURCES = ['lmpDate', 'dueDate'] as const;
+
+export interface PregnancyDraft {
+  /** The date that she enters. The other one is derived from it. */
+  dateSource: (typeof DATE_SOURCES)[number];
+  lmpDate: CalendarDate | null;
+  bloodGroup: BloodGroup | null;
+}
+
+interface PregnancyForm extends DraftForm<PregnancyDraft> {
+  /** The stored pregnancy, unless she is starting one. */
+  pregnancy: Pregnancy | undefined;
+}
+
+/** Edits the active pregnancy when there is one, so a device never starts a second. */
+export function usePregnancyForm(): PregnancyForm {
+  const { t } = useTranslation();
+  const { records } = useAccount();
+  const today = useToday();
+  const pregnancies = useRecords('pregnancy');
+  const [pregnancyId] = useState(() => findActivePregnancy(pregnancies)?.id);
+  const pregnancy = pregnancies.find(({ id }) => id === pregnancyId);
+
+  const form = useDraftForm<PregnancyDraft>({
+    createDraft: () => ({
+      dateSource: 'lmpDate',
+      lmpDate: pregnancy?.lmpDate ?? null,
+      bloodGroup: (pregnancy ?? findLastEndedPregnancy(pregnancies))?.bloodGroup ?? null,
+    }),
+    validateDraft({ dateSource, lmpDate }) {
+      if (!lmpDate) {
+        return t('pregnancy.form.missingDate');
+      }
+      const error = lmpDate === pregnancy?.lmpDate ? null : validateLmpDate(lmpDate, today);
+      return error && t(`pregnancy.form.${dateSource}.${error}`);
+    },
+    saveDraft({ lmpDate, bloodGroup }) {
+      if (!lmpDate) {
+        throw new Error('lmpDate is null, expected a validated date');
+      }
+      return records.saveRecord('pregnancy', {
+        ...(pregnancy ?? { status: 'active', endedReason: null, endedDate: null }),
+        lmpDate,
+        dueDate: getDueDate(lmpDate),
+        bloodGroup,
+      });
+    },
+  });
+  return { ...form, pregnancy };
+}
