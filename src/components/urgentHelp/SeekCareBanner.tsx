@@ -12,7 +12,7 @@ interface SeekCareBannerProps {
   /** Defaults to "go to the nearest health centre now". */
   title?: string;
   message: string;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 export function SeekCareBanner({ title, message, children }: SeekCareBannerProps): ReactElement {

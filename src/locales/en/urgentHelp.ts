@@ -52,11 +52,13 @@ export const urgentHelp: typeof fr.urgentHelp = {
   },
   dangerSigns: {
     title: 'Danger signs',
+    chooseGroup: 'Recognise a danger sign',
+    isDangerSign: 'This is a danger sign.',
     chosenTitle: 'Seek care now',
     instruction: 'Tap what is happening. One sign is enough to go to the health centre.',
     spokenInstruction: 'Any one of these signs is enough to go to the health centre right away.',
     otherSign: 'Worried about something else? Go to the health centre for that too.',
-    onTheWay: 'On the way',
+    onTheWay: 'Getting there',
   },
   groups: {
     pregnancy: {

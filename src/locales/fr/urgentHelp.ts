@@ -50,11 +50,13 @@ export const urgentHelp = {
   },
   dangerSigns: {
     title: 'Signes de danger',
+    chooseGroup: 'Reconnaître un signe de danger',
+    isDangerSign: 'C’est un signe de danger.',
     chosenTitle: 'N’attendez pas',
     instruction: 'Touchez ce qui arrive. Un seul signe suffit pour aller au centre de santé.',
     spokenInstruction: 'Un seul de ces signes suffit pour aller tout de suite au centre de santé.',
     otherSign: 'Autre chose vous inquiète ? Allez aussi au centre de santé.',
-    onTheWay: 'Sur le chemin',
+    onTheWay: 'Pour y aller',
   },
   groups: {
     pregnancy: {
