@@ -1,1 +1,126 @@
-export const learn = {};
+export const learn = {
+  sections: { read: 'Lire', listen: 'Écouter', radio: 'Radio', tv: 'TV' },
+  topicFilter: 'Thème',
+  allTopics: 'Tout',
+  topics: {
+    periods: 'Règles',
+    puberty: 'Puberté',
+    contraception: 'Contraception',
+    sti: 'IST et VIH',
+    rights: 'Mes droits',
+    pregnancy: 'Grossesse',
+    baby: 'Bébé',
+    loss: 'Après une perte',
+    help: 'Trouver de l’aide',
+  },
+  minutes: '{{minutes}}\u00a0min',
+  kilobytes: '{{size}}\u00a0Ko',
+  megabytes: '{{size, number}}\u00a0Mo',
+  availableOffline: 'sans réseau',
+  refresh: 'Actualiser',
+  browseArticles: 'Voir les articles',
+  library: {
+    firstConnection: 'Connectez-vous une fois. Ensuite, les articles se lisent sans réseau.',
+    incomplete: 'Tout n’est pas encore arrivé. Le reste viendra avec le réseau.',
+    unsaved: 'Le téléphone est plein. Libérez de la place pour lire sans réseau.',
+  },
+  empty: {
+    read: {
+      title: 'Pas encore d’articles',
+      message: 'Ils s’afficheront ici dès leur publication.',
+    },
+    listen: {
+      title: 'Pas encore d’émissions',
+      message: 'En attendant, le téléphone peut vous lire chaque article à voix haute.',
+    },
+    radio: {
+      title: 'Pas encore de radio ici',
+      message: 'Aucune radio n’est proposée dans votre pays pour le moment.',
+    },
+    tv: {
+      title: 'Pas encore de chaîne ici',
+      message: 'Aucune chaîne n’est proposée dans votre pays pour le moment.',
+    },
+    item: {
+      title: 'Ce contenu n’est pas disponible',
+      message: 'Il a été retiré, ou il concerne un autre pays.',
+    },
+  },
+  featured: {
+    overline: 'Pour vous cette semaine',
+    listen: 'Écouter · {{minutes}}\u00a0min',
+    stop: 'Arrêter',
+  },
+  article: {
+    readingTime: '{{minutes}}\u00a0min de lecture',
+    review: 'Relu par {{reviewer}} le {{date}}',
+    book: 'Prendre rendez-vous',
+    related: 'À lire aussi',
+  },
+  search: {
+    title: 'Chercher',
+    label: 'Un mot ou une question',
+    placeholder: 'Exemple : règles douloureuses',
+    hint: 'Votre recherche n’est ni envoyée ni gardée.',
+    topics: 'Ou choisissez un thème',
+    resultCount_one: '{{count}} résultat',
+    resultCount_other: '{{count}} résultats',
+    empty: {
+      title: 'Aucun résultat',
+      message: 'Essayez un autre mot, ou posez votre question.',
+      action: 'Poser ma question',
+    },
+  },
+  player: {
+    play: 'Écouter : {{title}}',
+    pause: 'Pause : {{title}}',
+    open: 'Ouvrir le lecteur : {{title}}',
+    close: 'Fermer le lecteur',
+    position: 'Position dans l’émission',
+    rewind: 'Reculer de {{seconds}} secondes',
+    forward: 'Avancer de {{seconds}} secondes',
+    seconds: '{{seconds}}\u00a0s',
+    status: {
+      buffering: 'Chargement…',
+      live: 'En direct',
+      paused: 'En pause',
+      error: 'Lecture interrompue',
+      offline: 'Vous êtes hors ligne',
+    },
+    problems: {
+      error: 'La lecture s’est arrêtée. Vérifiez le réseau, puis réessayez.',
+      offline: 'Vous êtes hors ligne. Seules les émissions téléchargées s’écoutent sans réseau.',
+    },
+  },
+  download: {
+    start: 'Télécharger · {{size}}',
+    retry: 'Réessayer · {{size}}',
+    progress: '{{percent}}\u00a0% de {{size}}',
+    cancel: 'Annuler le téléchargement',
+    done: 'Téléchargé · {{size}}',
+    delete: 'Supprimer le téléchargement',
+    hint: 'Téléchargez une fois, puis écoutez sans réseau et sans dépenser votre forfait.',
+    interrupted: 'Le téléchargement n’a pas abouti. Vérifiez le réseau.',
+    storageFull: 'Pas assez de place sur le téléphone. Libérez de la place, puis réessayez.',
+    confirmDeletion: {
+      title: 'Supprimer ce téléchargement ?',
+      message: 'Vous libérez {{size}}. Il faudra du réseau pour réécouter cette émission.',
+    },
+  },
+  station: {
+    stop: 'Arrêter',
+    error: 'Le direct ne répond pas. Réessayez dans un moment.',
+    radio: { play: 'Écouter le direct', dataHint: 'La radio utilise votre forfait internet.' },
+    tv: {
+      play: 'Regarder le direct',
+      dataHint: 'La vidéo vide vite un forfait. Préférez le Wi-Fi.',
+    },
+  },
+  announcements: {
+    notification: 'Il y a du nouveau',
+    title: 'Du nouveau pour vous',
+    topicsTitle: 'Nouvelles par thème',
+    topicsHint:
+      'Choisissez vos thèmes. La notification arrive en journée et dit seulement « Il y a du nouveau ».',
+  },
+};

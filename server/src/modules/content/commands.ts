@@ -29,7 +29,7 @@ export function registerContentCommands(
     .argument('<paths...>', 'files named <id>.<language>.md, or directories of them')
     .option('--dry-run', 'validate the files without a database')
     .action(async (paths: string[], { dryRun }: { dryRun?: boolean }) => {
-      const drafts = await readContentFiles(paths, { now: clock.now() });
+      const drafts = await readContentFiles(paths, clock.now());
       if (dryRun) {
         printLine(`${drafts.length} valid`);
         return;

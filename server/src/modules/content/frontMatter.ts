@@ -48,8 +48,9 @@ const fieldsSchema = z.strictObject({
     .optional(),
   reviewedBy: createTextSchema(120).min(1).optional(),
   reviewedOn: dateSchema.optional(),
+  // Release builds of the app cannot play `http:` addresses.
   mediaUrl: createTextSchema(2000)
-    .pipe(z.url({ protocol: /^https?$/, normalize: true }))
+    .pipe(z.url({ protocol: /^https$/, normalize: true, error: 'expected an https:// URL' }))
     .optional(),
   durationSec: createIntegerSchema(1, MAX_DURATION_SEC).optional(),
   sizeBytes: createIntegerSchema(MIN_SIZE_BYTES, MAX_SIZE_BYTES).optional(),

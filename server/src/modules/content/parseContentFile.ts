@@ -19,12 +19,6 @@ export interface ContentDraft extends Omit<ContentRow, 'publishedAt' | 'isPublis
   isPublished: boolean | undefined;
 }
 
-export interface ParseOptions {
-  now: Date;
-  /** Only for the development seed: release builds of the app cannot play `http:` addresses. */
-  isHttpAllowed?: boolean;
-}
-
 function parseValue<T>(schema: z.ZodType<T>, value: unknown, rootName: string): T {
   const result = schema.safeParse(value, {
     error: (issue) => (issue.input === undefined ? 'required' : undefined),
@@ -68,17 +62,10 @@ function parseId(fileName: string, fields: FrontMatter): string {
   return id;
 }
 
-export function parseContentFile(
-  fileName: string,
-  bytes: Uint8Array,
-  { now, isHttpAllowed = false }: ParseOptions,
-): ContentDraft {
+export function parseContentFile(fileName: string, bytes: Uint8Array, now: Date): ContentDraft {
   const file = splitFrontMatter(bytes);
   const fields = parseValue(frontMatterSchema, file.fields, 'front matter');
   const { mediaUrl, pregnancyWeeks, reviewedBy, reviewedOn, publishOn } = fields;
-  if (mediaUrl?.startsWith('http:') && !isHttpAllowed) {
-    throw new ContentFileError(['mediaUrl: protocol is http, expected https']);
-  }
   // One day of tolerance covers an operator whose time zone is ahead of UTC.
   if (reviewedOn && Date.parse(reviewedOn) > now.getTime() + DAY_MS) {
     throw new ContentFileError([`reviewedOn: ${reviewedOn} is in the future`]);

@@ -2,7 +2,7 @@ import { readdir, readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 
 import { CliError } from '../../cli/context.ts';
-import { parseContentFile, type ContentDraft, type ParseOptions } from './parseContentFile.ts';
+import { parseContentFile, type ContentDraft } from './parseContentFile.ts';
 import { ContentFileError } from './splitFrontMatter.ts';
 
 /** Hidden entries include `.git` and the `._name.md` files that macOS adds to archives. */
@@ -33,10 +33,7 @@ function describeProblems(filePath: string, error: unknown): string[] {
 }
 
 /** Parses files and directories, and throws one CliError that lists every invalid file. */
-export async function readContentFiles(
-  inputPaths: string[],
-  options: ParseOptions,
-): Promise<ContentDraft[]> {
+export async function readContentFiles(inputPaths: string[], now: Date): Promise<ContentDraft[]> {
   const problems: string[] = [];
   const filePaths: string[] = [];
   for (const inputPath of inputPaths) {
@@ -57,7 +54,7 @@ export async function readContentFiles(
     }
     pathsByName.set(fileName, filePath);
     try {
-      drafts.push(parseContentFile(fileName, await readFile(filePath), options));
+      drafts.push(parseContentFile(fileName, await readFile(filePath), now));
     } catch (error) {
       problems.push(...describeProblems(filePath, error));
     }

@@ -1,5 +1,14 @@
 import type { LearnServices } from '../../LearnServices';
+import { createAudioService } from './audio';
+import { backgroundTaskService } from './backgroundTask';
+import { fileStore } from './files';
+import { NativeStreamVideo } from './NativeStreamVideo';
 
 export function createLearnServices(): LearnServices {
-  return { files: { deleteAccountFiles: async () => undefined } };
+  return {
+    files: fileStore,
+    audio: createAudioService(),
+    backgroundTask: backgroundTaskService,
+    StreamVideo: NativeStreamVideo,
+  };
 }
