@@ -12,6 +12,9 @@ import {
 
 export const MAX_FRAME_BYTES = 32 * 1024;
 
+/** zod-openapi renders a component as input too, so a reference would split `Booking` in two. */
+const inlineBookingSchema = z.object(bookingSchema.shape);
+
 /** Not trimmed: a session description must keep its final line break. */
 const signallingTextSchema = z.string().regex(/^[\t\r\n -~]*$/, 'expected printable ASCII');
 
@@ -63,14 +66,14 @@ export const clientEventSchema = z
 
 export const serverEventSchema = z
   .discriminatedUnion('type', [
-    z.object({ type: z.literal('ready'), booking: bookingSchema }),
+    z.object({ type: z.literal('ready'), booking: inlineBookingSchema }),
     z.object({ type: z.literal('message'), ...roomMessageSchema.shape }),
     z.object({ type: z.literal('ack'), ...messageAckSchema.shape }),
     z.object({ type: z.literal('typing') }),
     z.object({ type: z.literal('presence'), isPeerOnline: z.boolean() }),
     z.object({ type: z.literal('signal'), signal: callSignalSchema }),
-    z.object({ type: z.literal('booking'), booking: bookingSchema }),
-    z.object({ type: z.literal('session_end'), booking: bookingSchema }),
+    z.object({ type: z.literal('booking'), booking: inlineBookingSchema }),
+    z.object({ type: z.literal('session_end'), booking: inlineBookingSchema }),
     z.object({ type: z.literal('note'), note: z.string().nullable() }),
     z.object({ type: z.literal('heartbeat') }),
     z.object({ type: z.literal('error'), message: z.string() }),
