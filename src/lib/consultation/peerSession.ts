@@ -56,16 +56,16 @@ export function startPeerSession(webRtc: WebRtcService, options: PeerSessionOpti
   }
 
   async function sendDescription(kind: 'offer' | 'answer'): Promise<void> {
-    const description = await (kind === 'offer'
+    const { sdp = '' } = await (kind === 'offer'
       ? connection.createOffer()
       : connection.createAnswer());
-    await connection.setLocalDescription(description);
+    await connection.setLocalDescription({ type: kind, sdp });
     for (const { sender, maxBitrate } of senders) {
       const parameters = sender.getParameters();
       parameters.encodings.forEach((encoding) => (encoding.maxBitrate = maxBitrate));
       await sender.setParameters(parameters);
     }
-    sendSignal({ kind, ...callIds, sdp: description.sdp ?? '' });
+    sendSignal({ kind, ...callIds, sdp });
   }
 
   async function applySignal(signal: NegotiationSignal): Promise<void> {
