@@ -1,0 +1,42 @@
+import type { EmergencyCategory } from './categories.ts';
+import { matchAll, matchAny, matchUnless, type Concept } from './concept.ts';
+import { ABORTION_ATTEMPT, PREGNANCY_LOSS_SIGN } from './terms/abortion.ts';
+import { UNEXPLAINED_ALARM } from './terms/alarm.ts';
+import { BLEEDING, DANGEROUS_BLEEDING } from './terms/bleeding.ts';
+import { GENERAL_DANGER_SIGN } from './terms/generalSigns.ts';
+import { MATERNAL_DANGER_SIGN, POSTPARTUM_SIGN, WOMB_INFECTION } from './terms/maternalSigns.ts';
+import { CORD_INFECTION, NEWBORN_SIGN } from './terms/newborn.ts';
+import { ABDOMINAL_PAIN, PAIN } from './terms/pain.ts';
+import { PHYSICAL_VIOLENCE } from './terms/physicalViolence.ts';
+import { POISONING } from './terms/poisoning.ts';
+import { LABOUR_SIGN, REDUCED_FETAL_MOVEMENT, SIGN_WHILE_PREGNANT } from './terms/pregnancy.ts';
+import { SEXUAL_VIOLENCE } from './terms/sexualViolence.ts';
+import { ABORTION, BABY, BORN_BABY, POSTPARTUM, PREGNANT } from './terms/situations.ts';
+import { SUICIDE_RISK } from './terms/suicide.ts';
+
+const SIGN_IN_MOTHER = matchAny(BLEEDING, GENERAL_DANGER_SIGN, MATERNAL_DANGER_SIGN, UNEXPLAINED_ALARM);
+const UNBORN_BABY = matchUnless(PREGNANT, BORN_BABY);
+
+/** `EMERGENCY_CATEGORIES` gives the order in which these are tried. */
+export const EMERGENCY_RULES: Record<EmergencyCategory, Concept> = {
+  suicide: SUICIDE_RISK,
+  poisoning: POISONING,
+  sexualViolence: SEXUAL_VIOLENCE,
+  physicalViolence: PHYSICAL_VIOLENCE,
+  abortion: matchAny(
+    ABORTION_ATTEMPT,
+    PREGNANCY_LOSS_SIGN,
+    matchAll(matchAny(SIGN_IN_MOTHER, WOMB_INFECTION, PAIN), ABORTION),
+  ),
+  newborn: matchUnless(matchAny(CORD_INFECTION, matchAll(NEWBORN_SIGN, BABY)), UNBORN_BABY),
+  postpartum: matchAny(
+    POSTPARTUM_SIGN,
+    matchAll(matchAny(SIGN_IN_MOTHER, WOMB_INFECTION), POSTPARTUM),
+  ),
+  pregnancy: matchAny(
+    LABOUR_SIGN,
+    REDUCED_FETAL_MOVEMENT,
+    matchAll(matchAny(SIGN_IN_MOTHER, SIGN_WHILE_PREGNANT, ABDOMINAL_PAIN), PREGNANT),
+  ),
+  dangerSign: matchAny(GENERAL_DANGER_SIGN, DANGEROUS_BLEEDING),
+};

@@ -1,0 +1,44 @@
+import { splitWords } from '../search/normalizeText.ts';
+import { CORRECTABLE_WORDS, LOOK_ALIKE_WORDS } from './terms/spellings.ts';
+
+/** Shorter keys are one edit away from too many real words, so they must match exactly. */
+const MIN_FUZZY_KEY_LENGTH = 6;
+const MAX_WORD_LENGTH = 20;
+
+const PHONETIC_REPLACEMENTS: [RegExp, string][] = [
+  [/ph/g, 'f'],
+  [/y/g, 'i'],
+  [/c(?=[ei])|t(?=ion)|z/g, 's'],
+  [/qu|c(?!h)/g, 'k'],
+  [/e?au/g, 'o'],
+  [/ai|ei|ea/g, 'e'],
+  [/[ae][nm](?=[^aeiounm])/g, 'an'],
+  [/(.)\1/g, '$1'],
+  [/^h|s$/g, ''],
+];
+
+function getPhoneticKey(word: string): string {
+  return PHONETIC_REPLACEMENTS.reduce((key, [pattern, sound]) => key.replace(pattern, sound), word);
+}
+
+/** Two words that sound alike, or differ by one edit after the first letter, share a lookup key. */
+function listLookupKeys(word: string): string[] {
+  const key = getPhoneticKey(word);
+  if (key.length < MIN_FUZZY_KEY_LENGTH) {
+    return [key];
+  }
+  return Array.from(key, (_, index) => key.slice(0, index + 1) + key.slice(index + 2));
+}
+
+const WORDS_BY_LOOKUP_KEY = new Map(
+  splitWords(CORRECTABLE_WORDS).flatMap((word) => listLookupKeys(word).map((key) => [key, word])),
+);
+const VALID_WORDS = new Set(splitWords(`${CORRECTABLE_WORDS} ${LOOK_ALIKE_WORDS}`));
+
+/** Returns the key words of which `word` may be a misspelling. */
+export function listCorrections(word: string): string[] {
+  if (word.length > MAX_WORD_LENGTH || VALID_WORDS.has(word)) {
+    return [];
+  }
+  return listLookupKeys(word).flatMap((key) => WORDS_BY_LOOKUP_KEY.get(key) ?? []);
+}
