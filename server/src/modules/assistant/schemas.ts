@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import { createTextSchema, idSchema, instantSchema, languageSchema } from '../../http/schemas.ts';
-import { MAX_QUESTION_LENGTH } from '../../shared/assistant.ts';
 import { EMERGENCY_CATEGORIES } from '../../shared/emergency/categories.ts';
+import { MAX_MESSAGE_LENGTH } from '../../shared/message.ts';
 
 const aiReplySchema = z
   .object({
@@ -10,7 +10,7 @@ const aiReplySchema = z
     emergencyCategory: z.enum(EMERGENCY_CATEGORIES).nullable(),
     body: z.string(),
     disclaimer: z.string(),
-    articles: z.array(z.object({ id: idSchema, title: z.string() })),
+    articles: z.array(z.object({ id: z.string(), title: z.string() })),
   })
   .meta({ id: 'AiReply' });
 
@@ -21,8 +21,9 @@ export const aiTurnSchema = z
 export const aiQuestionSchema = z
   .object({
     id: idSchema,
-    body: createTextSchema(MAX_QUESTION_LENGTH).min(1),
+    body: createTextSchema(MAX_MESSAGE_LENGTH).min(1),
     language: languageSchema.optional().describe("Defaults to the profile's language"),
+    isPregnant: z.boolean().optional().describe('Used by the emergency check only, and not stored'),
   })
   .meta({ id: 'AiQuestion' });
 

@@ -11,11 +11,19 @@ import { PHYSICAL_VIOLENCE } from './terms/physicalViolence.ts';
 import { POISONING } from './terms/poisoning.ts';
 import { LABOUR_SIGN, REDUCED_FETAL_MOVEMENT, SIGN_WHILE_PREGNANT } from './terms/pregnancy.ts';
 import { SEXUAL_VIOLENCE } from './terms/sexualViolence.ts';
-import { ABORTION, BABY, BORN_BABY, POSTPARTUM, PREGNANT } from './terms/situations.ts';
+import { ABORTION, BABY, BORN_BABY, NEW_MOTHER, PREGNANT } from './terms/situations.ts';
 import { SUICIDE_RISK } from './terms/suicide.ts';
 
-const SIGN_IN_MOTHER = matchAny(BLEEDING, GENERAL_DANGER_SIGN, MATERNAL_DANGER_SIGN, UNEXPLAINED_ALARM);
-const UNBORN_BABY = matchUnless(PREGNANT, BORN_BABY);
+const SIGN_IN_MOTHER = matchAny(
+  BLEEDING,
+  GENERAL_DANGER_SIGN,
+  MATERNAL_DANGER_SIGN,
+  UNEXPLAINED_ALARM,
+);
+const UNBORN_BABY = matchUnless(
+  matchAny(PREGNANT, LABOUR_SIGN, REDUCED_FETAL_MOVEMENT),
+  matchAny(BORN_BABY, NEW_MOTHER),
+);
 
 /** `EMERGENCY_CATEGORIES` gives the order in which these are tried. */
 export const EMERGENCY_RULES: Record<EmergencyCategory, Concept> = {
@@ -31,7 +39,7 @@ export const EMERGENCY_RULES: Record<EmergencyCategory, Concept> = {
   newborn: matchUnless(matchAny(CORD_INFECTION, matchAll(NEWBORN_SIGN, BABY)), UNBORN_BABY),
   postpartum: matchAny(
     POSTPARTUM_SIGN,
-    matchAll(matchAny(SIGN_IN_MOTHER, WOMB_INFECTION), POSTPARTUM),
+    matchAll(matchAny(SIGN_IN_MOTHER, WOMB_INFECTION), NEW_MOTHER),
   ),
   pregnancy: matchAny(
     LABOUR_SIGN,

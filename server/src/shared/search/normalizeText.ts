@@ -35,7 +35,9 @@ export function normalizeText(text: string): string {
     .replace(/([a-z]{2})'s\b/g, '$1')
     .replace(/([a-z])\1{2,}/g, '$1')
     .replace(/(\d)([a-z])/g, '$1 $2')
-    .replace(/[^a-z0-9]+/g, ' ');
+    .replace(/[^a-z0-9]+/g, ' ')
+    // Keeps the "c" of "c'est" from being read as its own SMS abbreviation.
+    .replace(/\bc est\b/g, 'cest');
   return splitWords(plainText)
     .map((word) => STANDARD_SPELLINGS.get(word) ?? word)
     .join(' ');

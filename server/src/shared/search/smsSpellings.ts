@@ -72,7 +72,7 @@ export const SMS_SPELLINGS: Record<string, string> = {
   'is not': 'isnt',
   not: 'nt',
   please: 'pls plz pliz plis abeg',
-  pregnant: 'preg pregs prego preggo preggers pregnt',
+  pregnant: 'preg pregs prego preggo preggers pregnt pregnet',
   'want to': 'wanna',
   'going to': 'gonna',
   'was not': 'wasnt',

@@ -7,13 +7,21 @@ const METHOD_USED = matchTerms(`
   took, taken, drank, drunk, swallowed, inserted, used, pushed, tried, gave me, i|she put, don take|drink, i|she drink
 `);
 
-const BRING_ON_PERIOD = matchTerms('faire venir|revenir|descendre .. regles, bring .. period back, bring back|down .. period');
+const BRING_ON_PERIOD = matchTerms(
+  'faire venir|revenir|descendre .. regles, bring .. period back, bring back|down .. period',
+);
 
 export const ABORTION_ATTEMPT = matchAny(
   matchAll(METHOD_USED, ABORTION),
+  matchAll(
+    METHOD_USED,
+    matchTerms('pour que .. tombe|parte|coule|sorte, pour l enlever, to flush|remove|end it'),
+  ),
   matchAll(METHOD_USED, BRING_ON_PERIOD, PREGNANT),
   matchNear(
-    matchTerms('tige, baton, aiguille, cintre, fil de fer, permanganate, verre pile, mis .. feuilles|racine*, stick, needle, hanger, wire, spoke, put|inserted .. leaves|root*'),
+    matchTerms(
+      'tige, baton, aiguille, cintre, fil de fer, permanganate, verre pile, mis .. feuilles|racine*, stick, needle, hanger, wire, spoke, put|inserted .. leaves|root*',
+    ),
     matchTerms('vagin*, uterus, col, womb, cervix, inside me'),
   ),
 );

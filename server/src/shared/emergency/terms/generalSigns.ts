@@ -18,7 +18,15 @@ export const CONVULSION = matchAny(
     seizure*, seizing, is|was|started|keeps fitting, had|having|has|have|getting|got|get fits, had|having|has|threw a fit,
     eye* .. roll*|turn* back|up, eye* .. rolling|rolled, roll* .. eyes, foam*|froth* .. mouth, jaw .. lock*
   `),
-  matchNear(SHAKING, matchAny(BODY, matchTerms('partout, bras, membres, terre, tombe*, all over, arms, limbs, fell, floor, ground, uncontroll*'))),
+  matchNear(
+    SHAKING,
+    matchAny(
+      BODY,
+      matchTerms(
+        'partout, bras, membres, terre, tombe*, all over, arms, limbs, fell, floor, ground, uncontroll*',
+      ),
+    ),
+  ),
 );
 
 export const UNCONSCIOUSNESS = matchAny(
@@ -30,7 +38,7 @@ export const UNCONSCIOUSNESS = matchAny(
   `),
   matchTerms(`
     se reveille|reveil pas|plus, pas|plus .. le|la|se reveiller, difficile|dur|impossible|mal .. reveiller, reagit pas|plus,
-    elle ne repond pas, she .. not|no talking|answering|talk|answer, not|no|never .. wake|waking|rouse, hard|difficult|unable to wake, not responding|respond|reacting
+    elle|et ne repond|parle pas, she .. not|no talking|answering|talk|answer, not|no|never .. wake|waking|rouse, hard|difficult|unable to wake, not responding|respond|reacting
   `),
 );
 
@@ -53,7 +61,9 @@ export const BREATHING_DIFFICULTY = matchAny(
   `),
 );
 
-export const HOT = matchTerms('chaud|chaude, chauff*, brulant*, bouillant*, en|du|le feu, hot, burning, boiling, fire');
+export const HOT = matchTerms(
+  'chaud|chaude, chauff*, brulant*, bouillant*, en|du|le feu, hot, burning, boiling, fire',
+);
 
 const ANY_FEVER = matchAny(
   matchTerms(`
@@ -62,7 +72,10 @@ const ANY_FEVER = matchAny(
     fever*, feva, chills, shiver*, burning up, has|have|running a temperature
   `),
   matchNear(BODY, HOT, 4),
-  matchNear(matchTerms('temperature, temp, thermomet*'), matchTerms('38|39|40|41|42, elevee, forte, haute, monte*, high')),
+  matchNear(
+    matchTerms('temperature, temp, thermomet*'),
+    matchTerms('38|39|40|41|42, elevee, forte, haute, monte*, high'),
+  ),
 );
 
 /** "Do vaccines give fever?" asks about a side effect; "he has a fever since the vaccine" reports one. */
@@ -82,15 +95,23 @@ export const WEAKNESS = matchTerms(`
 
 export const VISION_TROUBLE = matchAny(
   matchNear(
-    matchTerms('vois, voi, voit, voir, vue, vision, yeux, see, seeing, sees, sight, eyesight, eye, eyes'),
+    matchTerms(
+      'vois, voi, voit, voir, vue, vision, yeux, see, seeing, sees, sight, eyesight, eye, eyes',
+    ),
     matchTerms(`
       flou*, trouble*, brouill*, double, etoile*, mouche*, points, eclair*, lumiere*, noir, sombre, voile*, taches, baisse,
       star*, spots, dots, flash*, lights, sparkl*, dark, dim, cloudy, foggy, hazy, fuzzy
     `),
     3,
   ),
-  matchNear(matchTerms('vois|voit .. bien|clair|rien, see well|clearly|properly|anything'), NEGATION, 1),
-  matchTerms('vois|voit pas|plus bien|clair*|rien, vois|voit mal, tout .. flou, blur*, flashing lights'),
+  matchNear(
+    matchTerms('vois|voit .. bien|clair|rien, see well|clearly|properly|anything'),
+    NEGATION,
+    1,
+  ),
+  matchTerms(
+    'vois|voit pas|plus bien|clair*|rien, vois|voit mal, tout .. flou, blur*, flashing lights',
+  ),
 );
 
 export const SWELLING = matchTerms(`
@@ -99,7 +120,9 @@ export const SWELLING = matchTerms(`
 
 export const SWOLLEN_FACE_OR_HANDS = matchNear(
   SWELLING,
-  matchTerms('visage, figure, main|mains, doigt*, yeux, paupiere*, partout, tout .. corps, face, hand|hands, finger*, eyes, all over, whole body'),
+  matchTerms(
+    'visage, figure, main|mains, doigt*, yeux, paupiere*, partout, tout .. corps, face, hand|hands, finger*, eyes, all over, whole body',
+  ),
 );
 
 const CALL_FOR_HELP = matchTerms(`
@@ -115,6 +138,9 @@ export const GENERAL_DANGER_SIGN = matchAny(
   FEVER,
   DANGEROUS_PAIN,
   SWOLLEN_FACE_OR_HANDS,
-  matchAll(VISION_TROUBLE, matchAny(HEADACHE, WEAKNESS, SWELLING, matchTerms('flou*, trouble*, blur*'))),
+  matchAll(
+    VISION_TROUBLE,
+    matchAny(HEADACHE, WEAKNESS, SWELLING, matchTerms('flou*, trouble*, blur*')),
+  ),
   CALL_FOR_HELP,
 );

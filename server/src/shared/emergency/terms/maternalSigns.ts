@@ -10,7 +10,12 @@ export const VOMITING = matchTerms('vomi*, gerbe*, rend|rends|rejette tout, thro
 export const SEVERE_VOMITING = matchAny(
   matchNear(
     VOMITING,
-    matchAny(SEVERE, matchTerms('tout, meme .. eau, # fois|times, depuis # jours, everything, even water, for #|days')),
+    matchAny(
+      SEVERE,
+      matchTerms(
+        'tout, meme .. eau, # fois|times, depuis # jours, everything, even water, for #|days',
+      ),
+    ),
     4,
   ),
   matchTerms(`
@@ -25,17 +30,28 @@ export const INFECTION = matchTerms(`
   smell*, stink*, foul, offensive, bad odour|odor, rotten, infected, ooz*, septic, sepsis
 `);
 
-export const WOMB_INFECTION = matchAny(INFECTION, WEAKNESS, matchUnless(matchAll(HEAVY_FLOW, FLOWING), matchTerms('lait, sein*, milk, breast*')));
+export const WOMB_INFECTION = matchAny(
+  INFECTION,
+  WEAKNESS,
+  matchUnless(matchAll(HEAVY_FLOW, FLOWING), matchTerms('lait, sein*, milk, breast*')),
+);
 
 const LEG_CLOT = matchNear(
   matchTerms('mollet, jambe, calf, leg'),
-  matchAny(matchUnless(PAIN, matchTerms('cramp*')), SWELLING, HOT, matchTerms('rouge, dur|dure, red, hard')),
+  matchAny(
+    matchUnless(PAIN, matchTerms('cramp*')),
+    SWELLING,
+    HOT,
+    matchTerms('rouge, dur|dure, red, hard'),
+  ),
 );
 
 const HIGH_BLOOD_PRESSURE = matchAny(
   matchNear(
     matchTerms('tension, blood pressure, bp'),
-    matchTerms('elevee, haute, forte, monte*, 14|15|16|17|18|19|140|150|160|170|180|190|200, high, up'),
+    matchTerms(
+      'elevee, haute, forte, monte*, 14|15|16|17|18|19|140|150|160|170|180|190|200, high, up',
+    ),
     3,
   ),
   matchTerms('bourdonn*, oreilles .. siffl*, ears .. ringing, ringing .. ears'),
@@ -53,7 +69,7 @@ export const MATERNAL_DANGER_SIGN = matchAny(
   matchNear(matchAny(PAIN, SWELLING), EXTREME),
   matchNear(WEAKNESS, SEVERE, 2),
   matchTerms(`
-    pas|plus .. debout|lever, tres|gravement malade, sens|va tres mal, ai|a|fais le|un palu*, extra uterine, ectopi*, delir*, confus|confuse, n importe quoi,
+    pas|plus .. debout|lever, tres|gravement malade, sens|va tres mal, ai|a|fais le|un palu*, extra uterine, est|suis toute froide|pale|blanche, cold and sweaty|pale|clammy, ectopi*, delir*, confus|confuse, n importe quoi,
     not|no .. stand, not get up|out, very|seriously sick|ill|unwell, have|has|got malaria, she .. confused, talking nonsense
   `),
 );
@@ -62,12 +78,23 @@ export const MATERNAL_DANGER_SIGN = matchAny(
 export const POSTPARTUM_SIGN = matchAny(
   matchNear(
     matchTerms('placenta, delivrance, afterbirth'),
-    matchAny(NEGATION, matchTerms('reste*, coince*, bloque*, dedans, morceau*, stuck, inside, retained, piece*')),
+    matchAny(
+      NEGATION,
+      matchTerms('reste*, coince*, bloque*, dedans, morceau*, stuck, inside, retained, piece*'),
+    ),
     4,
   ),
   matchNear(
-    matchTerms('plaie, cicatrice, suture*, les|mes points, couture, episio*, wound, scar, stitch*, incision'),
-    matchAny(INFECTION, SWELLING, matchTerms('ouvert*, ouvr*, rouvert*, lache*, saute*, coule, rouge, open*, burst*, apart, leak*, red')),
+    matchTerms(
+      'plaie, cicatrice, suture*, les|mes points, couture, episio*, wound, scar, stitch*, incision',
+    ),
+    matchAny(
+      INFECTION,
+      SWELLING,
+      matchTerms(
+        'ouvert*, ouvr*, rouvert*, lache*, saute*, coule, rouge, open*, burst*, apart, leak*, red',
+      ),
+    ),
     7,
   ),
 );

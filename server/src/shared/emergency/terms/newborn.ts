@@ -1,7 +1,24 @@
-import { matchAll, matchAny, matchNear, matchOutside, matchSequence, matchTerms, matchUnless } from '../concept.ts';
+import {
+  matchAll,
+  matchAny,
+  matchNear,
+  matchOutside,
+  matchSequence,
+  matchTerms,
+  matchUnless,
+} from '../concept.ts';
 import { UNEXPLAINED_ALARM } from './alarm.ts';
 import { BLEEDING } from './bleeding.ts';
-import { BODY, BREATHING_DIFFICULTY, CONVULSION, FEVER, HOT, SHAKING, SWELLING, UNCONSCIOUSNESS } from './generalSigns.ts';
+import {
+  BODY,
+  BREATHING_DIFFICULTY,
+  CONVULSION,
+  FEVER,
+  HOT,
+  SHAKING,
+  SWELLING,
+  UNCONSCIOUSNESS,
+} from './generalSigns.ts';
 import { INFECTION, SEVERE_VOMITING, VOMITING } from './maternalSigns.ts';
 import { ABDOMEN } from './pain.ts';
 import { NO_MOVEMENT } from './pregnancy.ts';
@@ -12,7 +29,9 @@ const CHILD = matchAny(matchOutside(BABY, POSTPARTUM), matchTerms('il, he, his')
 const CHILD_OR_BODY = matchAny(
   CHILD,
   BODY,
-  matchTerms('elle, she, yeux, visage, main*, pied*, paume*, plante*, levres, eye*, face, hands, feet, palm*, sole*, lips, touch*'),
+  matchTerms(
+    'elle, she, yeux, visage, main*, pied*, paume*, plante*, levres, eye*, face, hands, feet, palm*, sole*, lips, touch*',
+  ),
 );
 
 const FEEDING = matchTerms(`
@@ -28,8 +47,17 @@ const FEEDING_CHOICE = matchTerms(`
 `);
 
 const NOT_FEEDING = matchAny(
-  matchUnless(matchAny(matchSequence(FAILING, FEEDING, 3), matchSequence(FEEDING, FAILING, 0), matchTerms('rien prendre|pris, prend .. rien, tete presque|mal|peu')), FEEDING_CHOICE),
-  matchTerms('ne tete plus|pas, refus*|reject*|rejet* .. sein|lait|teter|breast|milk, is|has not|stopped feeding|sucking|breastfeeding'),
+  matchUnless(
+    matchAny(
+      matchSequence(FAILING, FEEDING, 3),
+      matchSequence(FEEDING, FAILING, 0),
+      matchTerms('rien prendre|pris, prend .. rien, tete presque|mal|peu'),
+    ),
+    FEEDING_CHOICE,
+  ),
+  matchTerms(
+    'ne tete plus|pas, refus*|reject*|rejet* .. sein|lait|teter|breast|milk, is|has not|stopped feeding|sucking|breastfeeding',
+  ),
 );
 
 const ABNORMAL_COLOR = matchAny(
@@ -37,7 +65,9 @@ const ABNORMAL_COLOR = matchAny(
   matchNear(
     CHILD_OR_BODY,
     matchOutside(
-      matchTerms('jaun*, bleu*, violet*, violace*, gris*, pale, yellow*, blue, bluish, purple, grey, gray'),
+      matchTerms(
+        'jaun*, bleu*, violet*, violace*, gris*, pale, yellow*, orange, blue, bluish, purple, grey, gray',
+      ),
       matchNear(matchTerms('selles, caca, lait, poo*, stool*, milk'), matchTerms('jaun*, yellow*')),
     ),
   ),
@@ -46,7 +76,12 @@ const ABNORMAL_COLOR = matchAny(
 const ABNORMAL_TEMPERATURE = matchNear(
   CHILD_OR_BODY,
   matchOutside(
-    matchAny(HOT, matchTerms('froid|froide|froids|froides, glace*, gele*, refroidi*, hypotherm*, 34|35 degre*, cold, freezing, ice, icy')),
+    matchAny(
+      HOT,
+      matchTerms(
+        'froid|froide|froids|froides, glace*, gele*, refroidi*, hypotherm*, 34|35 degre*, cold, freezing, ice, icy',
+      ),
+    ),
     matchTerms('au chaud, du|le froid, a|the cold, it is|gets cold|hot'),
   ),
 );
@@ -54,7 +89,7 @@ const ABNORMAL_TEMPERATURE = matchNear(
 const LETHARGY = matchNear(
   CHILD_OR_BODY,
   matchTerms(`
-    mou, molle, flasque, faible, amorphe, somnolent*, letharg*, sans force*, chiffon, ne pleure|crie plus, pas crie|pleure,
+    mou, molle, flasque, faible, amorphe, somnolent*, letharg*, sans force*, chiffon, ne pleure|crie plus|pas, pas crie|pleure,
     ne fait que dormir, dort trop, just lies|lying|lays, only sleep*, sleep* too much, floppy, limp, weak, drowsy, listless, too|very|unusually sleepy, rag doll, not|no cry|crying|cried|active
   `),
 );
@@ -62,16 +97,28 @@ const LETHARGY = matchNear(
 const LABOURED_BREATHING = matchAny(
   matchNear(
     matchTerms('poitrine, cotes, thorax, chest, ribs'),
-    matchTerms('creus*, rentre*, enfonc*, tire*, pull*, sink*, suck*, draw*, cav*, go|goes|going in|inside|inward*'),
+    matchTerms(
+      'creus*, rentre*, enfonc*, tire*, pull*, sink*, suck*, draw*, cav*, go|goes|going in|inside|inward*',
+    ),
   ),
-  matchTerms('tirage, geint, geign*, gemi*, narines .. batt*, indrawing, grunt*, nostrils .. flar*'),
+  matchTerms(
+    'tirage, geint, geign*, gemi*, narines .. batt*, indrawing, grunt*, nostrils .. flar*',
+  ),
 );
 
 const DEHYDRATION = matchAny(
-  matchNear(matchTerms('fontanel*, soft spot'), matchAny(SWELLING, matchTerms('bomb*, creus*, enfonc*, bulg*, sunk*'))),
-  matchAll(matchNear(ABDOMEN, matchAny(SWELLING, matchTerms('dur, ballonne, hard'))), matchAny(VOMITING, BORN_BABY)),
+  matchNear(
+    matchTerms('fontanel*, soft spot'),
+    matchAny(SWELLING, matchTerms('bomb*, creus*, enfonc*, bulg*, sunk*')),
+  ),
+  matchAll(
+    matchNear(ABDOMEN, matchAny(SWELLING, matchTerms('dur, ballonne, hard'))),
+    matchAny(VOMITING, BORN_BABY),
+  ),
   matchNear(VOMITING, matchTerms('vert*, jet, green, projectile')),
-  matchTerms('diarr*, diare*, pas|plus .. pipi|urine, urine pas|plus, no wet, not .. urinat*|peed|urine, watery stool*, purging'),
+  matchTerms(
+    'diarr*, diare*, pas|plus .. pipi|urine, urine pas|plus, no wet, not .. urinat*|peed|urine, watery stool*, purging',
+  ),
 );
 
 export const CORD_INFECTION = matchNear(
@@ -89,10 +136,21 @@ export const NEWBORN_SIGN = matchAny(
   LABOURED_BREATHING,
   DEHYDRATION,
   matchAll(NO_MOVEMENT, matchAny(BORN_BABY, POSTPARTUM)),
-  matchAll(matchNear(matchTerms('pleur*, crie, hurle, cry*, cries, scream*'), PERSISTENT), matchTerms('depuis, since, hours')),
+  matchAll(
+    matchNear(matchTerms('pleur*, crie, hurle, cry*, cries, scream*'), PERSISTENT),
+    matchTerms('depuis, since, hours'),
+  ),
   matchSequence(
     CHILD,
-    matchAny(FEVER, CONVULSION, SHAKING, BREATHING_DIFFICULTY, UNCONSCIOUSNESS, SEVERE_VOMITING, matchOutside(BLEEDING, matchTerms('je saigne, i .. bleed*'))),
+    matchAny(
+      FEVER,
+      CONVULSION,
+      SHAKING,
+      BREATHING_DIFFICULTY,
+      UNCONSCIOUSNESS,
+      SEVERE_VOMITING,
+      matchOutside(BLEEDING, matchTerms('je saigne, i .. bleed*')),
+    ),
     7,
   ),
   matchAll(matchAny(FEVER, CONVULSION, BREATHING_DIFFICULTY), BORN_BABY),

@@ -17,7 +17,10 @@ const HEAD = matchTerms('tete, crane, head');
 const ANY_ABDOMINAL_PAIN = matchAny(
   matchNear(ABDOMEN, matchAny(PAIN, EXTREME)),
   matchTerms('stomachache, bellyache'),
-  matchUnless(matchNear(matchTerms('cramp*'), SEVERE), matchTerms('jambe*, pied*, leg, legs, feet')),
+  matchUnless(
+    matchNear(matchTerms('cramp*'), SEVERE),
+    matchTerms('jambe*, pied*, leg, legs, feet'),
+  ),
 );
 
 export const ABDOMINAL_PAIN = matchUnless(ANY_ABDOMINAL_PAIN, matchUnless(MILD, SEVERE));
@@ -29,7 +32,11 @@ export const HEADACHE = matchAny(
 
 export const SEVERE_HEADACHE = matchAny(
   matchNear(HEADACHE, matchAny(SEVERE, matchTerms('depuis, since, for # days'))),
-  matchNear(HEAD, matchAny(EXTREME, matchTerms('tape, cogne, casse*, chauffe, bang*, break*, split*')), 4),
+  matchNear(
+    HEAD,
+    matchAny(EXTREME, matchTerms('tape, cogne, casse*, chauffe, bang*, break*, split*')),
+    4,
+  ),
 );
 
 export const CHEST_PAIN = matchUnless(
@@ -46,6 +53,7 @@ const LATE_PERIOD = matchTerms('retard, pas|plus .. mes regles, late, missed');
 /** Pain that is an emergency for anyone. With a late period, the pregnancy may be ectopic. */
 export const DANGEROUS_PAIN = matchAny(
   CHEST_PAIN,
+  matchTerms('se|me tord|tords|roule .. terre|douleur, writhing, rolling on .. floor|ground'),
   matchUnless(
     matchAny(SEVERE_HEADACHE, matchAll(ANY_ABDOMINAL_PAIN, SEVERE), matchNear(PAIN, EXTREME, 2)),
     EXPECTED_BLEEDING,

@@ -16,9 +16,23 @@ const ENGLISH_BLOW = matchTerms(`
 `);
 
 const BLOW_TO_VICTIM = matchAny(
-  matchSequence(matchTerms('me, m a|ont|avait, m a|ont encore|bien|trop|beaucoup, ma, il|mari|pere la|nous|les, l|nous a|ont, ete, suis, fait|fais'), FRENCH_BLOW, 0),
-  matchTerms('m etrangl*|agress*, frapp*|bat|battu|tabass*|chicot* ma|mon|mes|sa|ses|les mere|maman|soeur|femme|fille|fils|enfant*|bebe'),
-  matchSequence(ENGLISH_BLOW, matchTerms('me, her, us, am, my|the|his mother|mum|sister|child*|kids|baby|wife|daughter|belly|stomach|face|head'), 0),
+  matchSequence(
+    matchTerms(
+      'me, m a|ont|avait, m a|ont encore|bien|trop|beaucoup, ma, il|mari|pere la|nous|les, l|nous a|ont, ete, suis, fait|fais',
+    ),
+    FRENCH_BLOW,
+    0,
+  ),
+  matchTerms(
+    'm etrangl*|agress*, frapp*|bat|battu|tabass*|chicot* ma|mon|mes|sa|ses|les mere|maman|soeur|femme|fille|fils|enfant*|bebe',
+  ),
+  matchSequence(
+    ENGLISH_BLOW,
+    matchTerms(
+      'me, her, us, am, my|the|his mother|mum|sister|child*|kids|baby|wife|daughter|belly|stomach|face|head',
+    ),
+    0,
+  ),
   matchTerms(`
     me|m|ma|recu|recois .. coup|coups de poing*|pied*|baton|ceinture|couteau|machette, me|m|ma|recu|recois .. des coups|gifles, une gifle|raclee|baffe,
     leve*|porte* la main sur, porte* main, serr* le|la|mon|ma cou|gorge, violence* conjugale*|domestique*, victime de violence*, subis .. violence*,
@@ -34,15 +48,17 @@ const HARM_BY_AGGRESSOR = matchSequence(
     hurts me, me|m|ma|nous|la .. tuer|egorger|menac*|enferm*|blesse*|brulee|bruler|poussee|jetee|trainee|mordue|attachee, m a casse|brule|pousse|jete|lance,
     est|devient|devenu .. violent|agressif|brutal, empeche* de sortir, laisse* pas|plus sortir, casse tout, faire du mal, menace* de mort,
     kill me|us|her, threat*, lock* me|us|her, push|pushed|pushes|threw|throws|burn*|tied|cut|bit me|her, threw|throws .. at me, broke my arm|nose|tooth|teeth|rib*|jaw|hand|leg,
-    is|gets|became|becomes|being|turned .. violent|abusive, will|to hurt me|us, not let me leave|out, pour* .. on me
+    is|gets|became|becomes|being|turned .. violent|abusive, will|to hurt me|us, not let me leave|out, pour*|threw .. on me
   `),
   5,
 );
 
-const WEAPON = matchTerms('couteau, machette, coupe coupe, fusil, arme, pistolet, gourdin, knife, machete, cutlass, gun, weapon');
+const WEAPON = matchTerms(
+  'couteau, machette, coupe coupe, fusil, arme, pistolet, gourdin, knife, machete, cutlass, gun, weapon',
+);
 
 const FEAR_FOR_LIFE = matchTerms(`
-  peur|crains pour ma vie, suis|sommes en danger, ma vie est en danger, peur de rentrer, pas en securite, kidnapp*,
+  peur|crains pour ma vie, suis|sommes en danger, ma vie est en danger, peur de rentrer, peur de lui, suis enfermee, am locked in, scared|afraid|terrified of him, pas en securite, kidnapp*,
   fear|afraid|scared for my life, am|are in danger, my life is in danger, afraid|scared to go home, not safe at home, not feel safe, abducted, hiding from
 `);
 
@@ -52,8 +68,13 @@ const FORCED_PRACTICE = matchAny(
     want*|going|plan* to cut|circumcise me|her, want*|going|plan* to cut|circumcise my daughter|sister, marry me off
   `),
   matchAll(
-    matchNear(matchTerms('marier|mariee|mariage|epouser, marry|married|marriage'), matchTerms('forc*, oblig*')),
-    matchTerms('me|m force|forcent|oblige|obligent, veut|veulent|va|vont, forcing, being forced, want|wants'),
+    matchNear(
+      matchTerms('marier|mariee|mariage|epouser, marry|married|marriage'),
+      matchTerms('forc*, oblig*'),
+    ),
+    matchTerms(
+      'me|m force|forcent|oblige|obligent, veut|veulent|va|vont, forcing, being forced, want|wants',
+    ),
   ),
 );
 
@@ -61,7 +82,10 @@ export const PHYSICAL_VIOLENCE = matchAny(
   BLOW_TO_VICTIM,
   HARM_BY_AGGRESSOR,
   matchSequence(AGGRESSOR, WEAPON, 7),
-  matchAll(matchTerms('des bleus, hematome*, blessee, oeil au beurre, bruis*, injured, wounded'), AGGRESSOR),
+  matchAll(
+    matchTerms('des bleus, hematome*, blessee, oeil au beurre, bruis*, injured, wounded'),
+    AGGRESSOR,
+  ),
   FEAR_FOR_LIFE,
   FORCED_PRACTICE,
 );

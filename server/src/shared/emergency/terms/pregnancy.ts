@@ -1,4 +1,11 @@
-import { matchAll, matchAny, matchNear, matchOutside, matchTerms, matchUnless } from '../concept.ts';
+import {
+  matchAll,
+  matchAny,
+  matchNear,
+  matchOutside,
+  matchTerms,
+  matchUnless,
+} from '../concept.ts';
 import { CLOTHING, FLOWING, PERIOD } from './bleeding.ts';
 import { ABDOMEN, PAIN } from './pain.ts';
 import { FAILING, NEGATION } from './qualifiers.ts';
@@ -17,18 +24,36 @@ export const NO_MOVEMENT = matchAny(
   matchTerms('ne bouge plus, immobile, motionless'),
 );
 
-export const REDUCED_FETAL_MOVEMENT = matchAny(
-  matchAll(NO_MOVEMENT, matchAny(BABY, PREGNANT, ABDOMEN, matchTerms('kick*, sens|senti, feel|felt'))),
+const MOVEMENT_NOT_FELT = matchAny(
+  matchAll(
+    NO_MOVEMENT,
+    matchAny(BABY, PREGNANT, ABDOMEN, matchTerms('kick*, sens|senti, feel|felt')),
+  ),
   matchTerms(`
     sens|sent|senti|ressens pas|plus|moins .. bebe|enfant, pas|plus senti|sentir .. bebe|enfant|petit|petite|coups, le sens|sent pas|plus|moins,
     sens|sent .. rien .. ventre, not|no|never|hardly|barely .. feel|felt|feeling .. baby|pikin,
     stopped feeling .. baby, no heartbeat, coeur .. ne bat plus|pas, bebe .. mort .. ventre, baby .. dead|died inside
   `),
   matchAll(
-    matchNear(BABY, matchTerms('calme, tranquille, silencieu*, signe de vie, quiet*, silent, very|so|gone|been|too still')),
+    matchNear(
+      matchAny(BABY, ABDOMEN),
+      matchTerms(
+        'est|reste|trop calme, tranquille, silencieu*, signe de vie, quiet*, silent, very|so|gone|been|too still',
+      ),
+    ),
     matchAny(PREGNANT, ABDOMEN),
   ),
 );
+
+/** Movements are first felt at about five months. */
+const EARLY_PREGNANCY = matchAll(
+  matchTerms('pas encore, yet'),
+  matchTerms(
+    '1|2|3|4|deux|trois|quatre|two|three|four mois|months, 6|7|8|9|10|11|12|13|14|15|16|17|18|19 semaines|sa|weeks',
+  ),
+);
+
+export const REDUCED_FETAL_MOVEMENT = matchUnless(MOVEMENT_NOT_FELT, EARLY_PREGNANCY);
 
 const FLUID_LOSS = matchNear(
   matchOutside(
@@ -46,11 +71,14 @@ export const LABOUR_SIGN = matchAny(
     romp*|perce*|casse*|rupture .. poche, liquide amniotique, travail a .. commence*, suis|est en travail,
     en train d accoucher, j accouche ., elle accouche, envie de pousser, bebe arrive|sort|vient .|maintenant|deja,
     cordon|bras|pied .. sort|sorti|pend|depasse, vois|voit|sens la tete, bebe|enfant ne sort|vient pas, elle pousse depuis, pas .. a accoucher, tete .. sort|sortie,
-    water|waters .. broke*|break|breaking|burst*|bust, broke*|burst* my|her water*, amniotic, am|is|gone|went|been|dey in|into labour|labor,
+    water|waters .. broke*|break|breaking|burst*|bust, broke*|burst* my|her water*, amniotic, waters .. went|gone, am|is|gone|went|been|dey in|into labour|labor,
     labour|labor .. started|begun|start, preterm|premature|early labour|labor, urge to push, feel like pushing, baby|pikin is|dey coming|come .|now|out|early|too,
     cord .. hanging, cord .. came|coming|sticking out, see|feel the .. head, been pushing, baby|pikin .. stuck, baby|pikin .. not|no come|coming|gree out|come|comot
   `),
-  matchAll(FLUID_LOSS, matchTerms('jambes, cuisses, legs, thighs')),
+  matchAll(
+    FLUID_LOSS,
+    matchTerms('jambes, cuisses, perd|perds du|de, legs, thighs, leaking, gush*'),
+  ),
   matchTerms('ai|a|sens .. contraction*, have|having|has|getting|feel* .. contraction*'),
 );
 
@@ -62,16 +90,49 @@ const INTERVAL = matchTerms(`
 export const SIGN_WHILE_PREGNANT = matchAny(
   FLUID_LOSS,
   matchTerms('mouill*, tremp*, flaque, pas .. pipi|urine, wet, soak*, puddle, not urine|pee'),
-  matchTerms('pertes marron*|brun*|rose*|noir*|vert*, brown*|pink*|dark|green* discharge|stain*|fluid|water'),
-  matchUnless(matchNear(PERIOD, matchTerms('vu, vois, revenu*, venu*, comme, j ai mes, saw, see|seeing, came, started, like, got'), 2), matchAny(NEGATION, matchTerms('peux, puis, peut, possible, can, could, dernieres, last'))),
-  matchNear(matchTerms('quelque chose, something'), matchTerms('sort|sorti, pend, depasse, hanging, coming|came|sticking out'), 2),
-  matchNear(matchTerms('visage, figure, main|mains, doigts, face, hands, fingers'), matchTerms('grossi*, gros|grosse*, big|bigger, huge, fat'), 3),
-  matchNear(matchTerms('bague*, alliance, ring|rings'), matchAny(NEGATION, matchTerms('serre*, coince*, tight, stuck'))),
-  matchUnless(matchTerms('contraction*, contracte, labour|labor pain*, douleur* .. accouchement|accoucher'), matchTerms('braxton, fausses')),
+  matchTerms(
+    'pertes marron*|brun*|rose*|noir*|vert*, brown*|pink*|dark|green* discharge|stain*|fluid|water',
+  ),
+  matchUnless(
+    matchNear(
+      PERIOD,
+      matchTerms(
+        'vu, vois, revenu*, venu*, comme, j ai mes, saw, see|seeing, came, started, like, got',
+      ),
+      2,
+    ),
+    matchAny(NEGATION, matchTerms('peux, puis, peut, possible, can, could, dernieres, last')),
+  ),
+  matchNear(
+    matchTerms('quelque chose, something'),
+    matchTerms('sort|sorti, pend, depasse, hanging, coming|came|sticking out'),
+    2,
+  ),
+  matchNear(
+    matchTerms('visage, figure, main|mains, doigts, face, hands, fingers'),
+    matchTerms('grossi*, gros|grosse*, big|bigger, huge, fat'),
+    3,
+  ),
+  matchNear(
+    matchTerms('bague*, alliance, ring|rings'),
+    matchAny(NEGATION, matchTerms('serre*, coince*, tight, stuck')),
+  ),
+  matchUnless(
+    matchTerms('contraction*, contracte, labour|labor pain*, douleur* .. accouchement|accoucher'),
+    matchTerms('braxton, fausses'),
+  ),
   matchAll(matchAny(PAIN, matchTerms('dur, durci*, serre*, tight*, hard*')), INTERVAL),
-  matchNear(ABDOMEN, matchTerms('dur, durci*, serre, un coup, choc, tight*, hard|hardening, hit, blow'), 3),
+  matchNear(
+    ABDOMEN,
+    matchTerms('dur, durci*, serre, un coup, choc, tight*, hard|hardening, hit, blow'),
+    3,
+  ),
   matchOutside(
-    matchTerms('suis|est tombe|tombee|tomber, chute, glisse, accident, renversee, fell, fallen, had a fall, slipped, crash, fall down'),
-    matchTerms('suis|est tombe* enceinte, chute de|des cheveux, par|by accident, fell|fallen pregnant'),
+    matchTerms(
+      'suis|est tombe|tombee|tomber, chute, glisse, accident, renversee, fell, fallen, had a fall, slipped, crash, fall down',
+    ),
+    matchTerms(
+      'suis|est tombe* enceinte, chute de|des cheveux, par|by accident, fell|fallen pregnant',
+    ),
   ),
 );

@@ -16,7 +16,7 @@ export const FAILING = matchAny(
 );
 
 export const PERSISTENT = matchTerms(`
-  sans arret|cesse, sans s arreter, arrete|arret|cesse|passe|passent|finit|fini|calme|part|baisse pas|plus,
+  sans arret|cesse, sans s arreter, arrete|arret|cesse|passe|passent|finissent|arretent|cessent|quitte|finit|fini|calme|part|baisse pas|plus,
   pas|plus .. arreter|passer|finir|cesser|calmer, en continu, continuel*, persist*, de plus en plus,
   toute la journee|nuit, tout le temps, empire*, augmente*, aggrave*, malgre, non stop, nonstop,
   not|no|never|refuse* .. stop*|ending|ease|easing, not go|going, constant*, continuous*,

@@ -13,7 +13,7 @@ export const PREGNANT = matchContext(
       suis|est tomber enceinte, pense|crois|peut etre enceinte, trimest*, foetus, foetal*, gestante,
       a|du|le|mon terme, en etat, # sa, suis|est|qu a|au .. mois|semaine*, grosse de #, ventre de # mois, # e|eme|ieme|em mois|semaine,
       troisieme|quatrieme|cinquieme|sixieme|septieme|huitieme|neuvieme|dernier mois,
-      attend* un|des bebe|enfant|jumeaux, bebe|enfant .. dans mon|le|son ventre, test .. positi*,
+      attend* un|des bebe|enfant|jumeaux, bebe|enfant .. dans mon|le|son ventre, test .. positi*, positive test, at # weeks, na # months,
       . # mois|semaines|months|weeks et|and|.|je|j|i|my, . a|at # mois|semaines|months|weeks, only # weeks|months .|and,
       expecting, fetus, fetal, unborn, due date, am due, am|is # weeks|months and|.|now|today|with|but, am # weeks|months,
       am only|just # weeks|months, weeks|months gone|along, # th|rd|nd month|week,
@@ -26,7 +26,7 @@ export const POSTPARTUM = matchContext(
   matchTerms(`
     accouche|accouchee|accouchement, ai|a|d accoucher, cesari*, post partum, postpartum, postnatal*,
     donne naissance, mis au monde, apres|depuis la naissance, eu mon|un|son bebe, episio*, lochi*,
-    jeune|nouvelle maman|mere, suites de couches, sortie de .. maternite, nourrice,
+    jeune|nouvelle maman|mere, suites de couches, sortie de .. maternite, ai|a fait l|un|mon enfant, baby came|arrived, nourrice,
     gave|given|giving|give|after|since birth, after|since the birth, childbirth, deliver*, caesar*, cesar*,
     c est section, csection, cs, had my|a|her|the baby, had twins, new mother|mum|mom, put to bed,
     i|she|wife|just|don born
@@ -56,12 +56,21 @@ export const BORN_BABY = matchContext(
   `),
 );
 
+export const NEW_MOTHER = matchAny(
+  POSTPARTUM,
+  matchContext(
+    matchTerms(
+      'bebe a|de #|un|une jour*|semaine*, day|days|week|weeks old, j allaite, am breastfeeding',
+    ),
+  ),
+);
+
 export const BABY = matchAny(
   BORN_BABY,
   matchContext(
     matchTerms(`
       bebe, enfant, lenfant, mon|son|notre fils|garcon, ma|sa|notre fille|fillette, jumeau*, jumelle*,
-      le|la|mon|ma petit|petite a|est|ne|n|respire|refuse|vomit|chauffe|tremble|dort|pleure,
+      du petit, de la petite, le|la|mon|ma petit|petite a|est|ne|n|respire|refuse|vomit|chauffe|tremble|dort|pleure,
       baby, child, pikin, pickin, my|her|our son|daughter|boy|girl, little one, twin*, toddler, kid
     `),
   ),

@@ -8,7 +8,7 @@ const SELF_HARM = matchTerms(`
   coup*|ouvr*|ouvert|taill*|tranch* .. veine*|poignet*, me coupe|taillade, me faire|fais|fait du mal, lettre d adieu, adieu, quitter ce|cette|le monde|terre,
   kill*|hang*|harm*|hurt*|cut*|drown*|poison*|burn*|unalive myself|herself|himself, kill*|hang*|harm*|hurt*|cut* my self, self harm*,
   end|ending|take|taking my|her|his life, take|taking my|her own life, end|ending it all|tonight|., end|ending everything,
-  cut*|slit*|slash* .. wrist*, jump* off|into|from|in .. bridge|building|well|river|lagoon|roof|car|truck|sea, throw myself,
+  cut*|slit*|slash* .. wrist*, cutting|burning my arm*|leg*|thigh*|skin, jump* off|into|from|in .. bridge|building|well|river|lagoon|roof|car|truck|sea, throw myself,
   goodbye note|letter|forever|world|everyone, leave this world|earth
 `);
 
@@ -18,7 +18,7 @@ const WISH = matchTerms(`
 `);
 
 const DEATH = matchTerms(`
-  mourir, meure, crever, etre|etais morte|mort, la|de mort, disparaitre, plus|jamais|pas me reveiller, plus exister, plus etre la, jamais .. nee, noires,
+  mourir, meure, crever, etre|etais morte|mort, la|de mort, disparaitre, plus|jamais|pas me reveiller, plus exister, plus etre la|ici, etais plus|pas la, de ce monde, jamais .. nee, noires,
   die, dead, dying, death, disappear, vanish, never|not wake, never .. born, not exist, not be here|alive, gone forever
 `);
 
@@ -27,7 +27,9 @@ const FEAR_OF_DEATH = matchTerms(`
   veux|voudrais|aimerais .. faire disparaitre
 `);
 
-const LIFE = matchTerms('vivre, la|ma|cette vie, exister, live, living, life, alive, go on, carry on');
+const LIFE = matchTerms(
+  'vivre, la|ma|cette vie, exister, live, living, life, alive, go on, carry on',
+);
 
 const WEARINESS = matchTerms(`
   marre, fatigue* de, assez de, plus envie|gout, plus la force, aucun|plus|pas .. sens|raison, a quoi bon|sert, sert .. rien, vaut .. peine|rien, degout*,
@@ -43,20 +45,39 @@ const DESPAIR = matchTerms(`
 
 const PREPARED_MEANS = matchAny(
   matchTerms('ai .. corde, have|bought|got|tied .. rope|noose'),
-  matchSequence(matchTerms('vais|veux|envie|pense .. boire|avaler|prendre, will|going|want|wan|go|like|about .. drink*|swallow*|take|taking'), matchAny(TOXIC_SUBSTANCE, matchTerms('poison, tous|toute|toutes .. comprimes|cachets|medicaments|boite, all .. pills|tablets'))),
+  matchSequence(
+    matchTerms(
+      'vais|veux|envie|pense .. boire|avaler|prendre, will|going|want|wan|go|like|about .. drink*|swallow*|take|taking',
+    ),
+    matchAny(
+      TOXIC_SUBSTANCE,
+      matchTerms(
+        'poison, tous|toute|toutes .. comprimes|cachets|medicaments|boite, all .. pills|tablets',
+      ),
+    ),
+  ),
 );
 
 const HARM_TO_BABY = matchSequence(
   matchAny(WISH, matchTerms('peur de, voix, afraid|scared i, urge*, voices')),
-  matchTerms('tuer|etouffer|jeter|noyer|secouer .. bebe|enfant, kill*|smother*|throw*|drown*|shake .. baby|child'),
+  matchTerms(
+    'tuer|etouffer|jeter|noyer|secouer .. bebe|enfant, kill*|smother*|throw*|drown*|shake .. baby|child',
+  ),
 );
 
 export const SUICIDE_RISK = matchAny(
-  matchOutside(SELF_HARM, matchTerms('menac* de me tuer ., il|mari|copain .. me faire|fait du mal, il|mari|copain .. de me tuer ., en finir avec les|ces|mes|l')),
+  matchOutside(
+    SELF_HARM,
+    matchTerms(
+      'menac* de me tuer ., il|mari|copain .. me faire|fait du mal, il|mari|copain .. de me tuer ., en finir avec les|ces|mes|l',
+    ),
+  ),
   matchOutside(matchSequence(WISH, DEATH, 4), FEAR_OF_DEATH),
   matchNear(LIFE, WEARINESS, 3),
   DESPAIR,
   PREPARED_MEANS,
   HARM_TO_BABY,
-  matchTerms('envie|pense*|idee* .. faire du mal, want*|thought*|think*|urge*|like to|of|about hurt*|harm* .. baby|child'),
+  matchTerms(
+    'envie|pense*|idee* .. faire du mal, want*|thought*|think*|urge*|like to|of|about hurt*|harm* .. baby|child',
+  ),
 );
