@@ -10,6 +10,7 @@ import { PermissionNotice } from '@/components/reminders/PermissionNotice';
 import { ReminderRow } from '@/components/reminders/ReminderRow';
 import { Screen } from '@/components/Screen';
 import { StatusView } from '@/components/StatusView';
+import { useAnnouncements } from '@/hooks/learn/useAnnouncements';
 import { useReminders } from '@/hooks/reminders/useReminders';
 import { useGoBack } from '@/hooks/useGoBack';
 import type { Reminder } from '@/lib/reminders/reminder';
@@ -42,11 +43,12 @@ export default function RemindersScreen(): ReactElement {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const { all, due, upcoming } = useReminders();
+  const announcements = useAnnouncements();
   return (
     <Screen header={<BackHeader title={t('reminders.title')} />}>
       <PermissionNotice />
       <AnnouncementList />
-      {all.length === 0 && (
+      {all.length === 0 && announcements.length === 0 && (
         <Card>
           <StatusView
             illustration={Bell}
