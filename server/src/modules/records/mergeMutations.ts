@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
+import { resolveCardConflict } from './data/card.ts';
 import { serializeRecord } from './download.ts';
 import type { MutationResult, RecordMutation } from './schemas.ts';
 import type { RecordMutationRow, RecordRow } from './tables.ts';
@@ -88,8 +89,10 @@ export function mergeMutations(input: MergeInput): MergeOutput {
       mutationId,
       revision: revision + 1,
     };
-    const status = !stored || isNewerVersion(candidate, stored) ? 'applied' : 'superseded';
-    if (status === 'applied') {
+    const isWinner =
+      !stored || (resolveCardConflict(candidate, stored) ?? isNewerVersion(candidate, stored));
+    const status = isWinner ? 'applied' : 'superseded';
+    if (isWinner) {
       revision = candidate.revision;
       recordsByKey.set(key, candidate);
     }

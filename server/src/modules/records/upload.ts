@@ -4,6 +4,7 @@ import { getOnlyRow, type Queryable } from '../../db/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { addMilliseconds, DAY_MS } from '../../shared/time.ts';
 import { users } from '../account/tables.ts';
+import { registerCardCodes } from '../card/codes.ts';
 import { mergeMutations } from './mergeMutations.ts';
 import type { RecordMutation, UploadResult } from './schemas.ts';
 import { recordMutations, records, type RecordRow } from './tables.ts';
@@ -73,6 +74,7 @@ export function uploadRecords(
         .set({ recordsRevision: merged.revision })
         .where(eq(users.id, userId));
     }
+    await registerCardCodes(transaction, userId, mutations);
     return { results: merged.results, previousCursor: revision, cursor: merged.revision };
   });
 }
