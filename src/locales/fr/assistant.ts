@@ -1,3 +1,63 @@
-export const assistant = {};
+export const assistant = {
+  title: 'Assistant',
+  disclaimer: 'Réponses automatiques. Elles ne remplacent ni un soignant ni les urgences.',
+  intro: {
+    title: 'Posez votre question',
+    message: 'Avec vos mots, à toute heure. Inutile de donner votre nom.',
+  },
+  signIn:
+    'Avec un compte, vous pouvez poser vos questions à toute heure et retrouver les réponses.',
+  input: 'Votre question',
+  waiting: 'L’assistant cherche une réponse',
+  offline: 'Vous êtes hors ligne. Les conseils d’urgence marchent sans réseau.',
+  queued: 'Votre question attend ici le retour du réseau.',
+  doNotWait: 'Si vous vous sentez mal, allez au centre de santé sans attendre.',
+  historyFailed: 'La conversation n’a pas pu être mise à jour.',
+  refresh: 'Actualiser',
+  replyKinds: {
+    library: 'Extrait de la bibliothèque',
+    model: 'Réponse d’une IA',
+    doseReferral: 'À voir avec un soignant',
+    noAnswer: 'Je ne sais pas',
+    greeting: 'À votre écoute',
+    emergency: 'Urgence',
+  },
+  readArticle: 'Lire l’article : {{title}}',
+  book: 'Prendre rendez-vous',
+  afterEmergency:
+    'Votre message n’alerte personne. Une fois le danger passé, un soignant peut vous suivre.',
+  clear: {
+    action: 'Effacer la conversation',
+    title: 'Effacer la conversation ?',
+    message:
+      'Vos questions et les réponses seront effacées de ce téléphone et de votre compte, pour toujours.',
+    confirm: 'Oui, tout effacer',
+    done: 'Conversation effacée.',
+    doneOnPhone: 'Effacée de ce téléphone. Elle le sera de votre compte au retour du réseau.',
+  },
+  suggestions: {
+    firstPeriod: 'Quand arrivent les premières règles ?',
+    puberty: 'Qu’est-ce qui change à la puberté ?',
+    periodPain: 'Comment calmer la douleur des règles ?',
+    consent: 'Ai-je le droit de dire non ?',
+    latePeriod: 'Que faire en cas de retard de règles ?',
+    condom: 'Comment mettre un préservatif ?',
+    contraception: 'Quelle contraception choisir ?',
+    emergencyContraception: 'C’est quoi, la contraception d’urgence ?',
+    infection: 'Quels sont les signes d’une IST ?',
+    fertileDays: 'Quels sont mes jours fertiles ?',
+    cervicalCancer: 'Comment éviter le cancer du col ?',
+    pregnancyFood: 'Que manger pendant la grossesse ?',
+    prenatalVisits: 'Quand faire les visites prénatales ?',
+    nausea: 'Comment calmer les nausées ?',
+    malaria: 'Comment éviter le paludisme ?',
+    breastfeeding: 'Comment avoir assez de lait ?',
+    cordCare: 'Comment soigner le cordon ?',
+    vaccines: 'Quand vacciner mon bébé ?',
+    lowMood: 'C’est quoi, le baby blues ?',
+    grief: 'Comment vivre ce deuil ?',
+    help: 'Où trouver de l’aide ?',
+  },
+};
 
 export const assistantErrors = {};

@@ -1,14 +1,13 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import type { Queryable } from '../../db/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { createTextSchema } from '../../http/schemas.ts';
 import { detectEmergency } from '../../shared/detectEmergency.ts';
 import { MAX_MESSAGE_LENGTH } from '../../shared/message.ts';
-import { SINGLETON_RECORD_ID } from '../../shared/records.ts';
 import { listQueryTerms } from '../../shared/search/searchTerms.ts';
 import type { UserRow } from '../account/tables.ts';
-import { records } from '../records/tables.ts';
+import { cardCodes } from '../card/tables.ts';
 import type { ChatModel } from './chatModel.ts';
 import { containsDose, isDoseRequest } from './doses.ts';
 import { getLibrarySearch } from './libraryCache.ts';
@@ -19,21 +18,17 @@ import type { AiReply, AiTurn } from './schemas.ts';
 import { listRecentTurns } from './threads.ts';
 
 const HISTORY_TURN_COUNT = 4;
+const MAX_CARD_CODE_COUNT = 200;
 
 const modelTextSchema = createTextSchema(MAX_MESSAGE_LENGTH).min(1);
 
-async function findCardCode(db: Queryable, userId: string): Promise<string | null> {
-  const [card] = await db
-    .select({ cardCode: sql<string | null>`${records.data} ->> 'cardCode'` })
-    .from(records)
-    .where(
-      and(
-        eq(records.userId, userId),
-        eq(records.id, SINGLETON_RECORD_ID),
-        eq(records.type, 'healthCard'),
-      ),
-    );
-  return card?.cardCode ?? null;
+async function listCardCodes(db: Queryable, userId: string): Promise<string[]> {
+  const rows = await db
+    .select()
+    .from(cardCodes)
+    .where(eq(cardCodes.userId, userId))
+    .limit(MAX_CARD_CODE_COUNT);
+  return rows.map((row) => row.cardCode);
 }
 
 /** Checks the text again, since the term lists may have grown after the turn was stored. */
@@ -54,7 +49,7 @@ async function loadPromptInput(
   const matches =
     ownMatches.length > 0 ? ownMatches : searchLibrary(history.at(-1)?.body ?? '', member);
   const { country, language, ageBand, displayName } = member;
-  const identifiers = { displayName, cardCode: await findCardCode(db, member.id) };
+  const identifiers = { displayName, cardCodes: await listCardCodes(db, member.id) };
   return { question, country, language, ageBand, matches, history, identifiers };
 }
 
@@ -101,7 +96,8 @@ export async function composeReply(
   const matches = searchLibrary(question, member);
   const [bestMatch] = matches;
   if (bestMatch) {
-    return buildReply('library', bestMatch.passage, member.language, matches);
+    const { heading, text } = bestMatch.passage;
+    return { ...buildReply('library', text, member.language, matches), heading };
   }
   const hasSubject = listQueryTerms(question).length > 0;
   return buildFixedReply(hasSubject ? 'noAnswer' : 'greeting', member.language);

@@ -59,7 +59,9 @@ const DOSE_REQUEST = matchAny(
   ),
 );
 
-const COUNT = matchTerms('#, demi*, moitie, quart, one, half, quarter');
+const COUNT = matchTerms(
+  '#, demi*, moitie|quart d un|une, quart de, one, half|quarter, half|quarter .. a',
+);
 
 const STATED_DOSE = matchAny(
   matchTerms(
@@ -70,7 +72,7 @@ const STATED_DOSE = matchAny(
     matchAny(UNIT, matchTerms('gramme*, gram|grams, unite*, units, sachet*')),
     0,
   ),
-  matchSequence(COUNT, DOSAGE_FORM, 1),
+  matchSequence(COUNT, DOSAGE_FORM, 0),
   matchSequence(COUNT, MEDICINE_NAME, 0),
   matchSequence(
     matchTerms('un|une|a gramme|gram|cuill*|teaspoon*|spoon*|comprime|tablet'),

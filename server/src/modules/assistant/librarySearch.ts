@@ -4,19 +4,24 @@ import type { Country, Language } from '../../shared/profile.ts';
 import { SEARCH_OPTIONS, type SearchDocument } from '../../shared/search/searchOptions.ts';
 import { listIndexTerms, listQueryTerms } from '../../shared/search/searchTerms.ts';
 import type { PublishedArticle } from '../content/articles.ts';
-import { splitPassages } from './passages.ts';
+import { splitPassages, type Passage } from './passages.ts';
 
 const MAX_MATCH_COUNT = 3;
 /** Bounds the fuzzy search of a very long message. */
 const MAX_QUERY_TERM_COUNT = 40;
 /** An article that scores less than this share of the best one is left out. */
-const MIN_RELATIVE_SCORE = 0.2;
-const SUFFICIENT_TERM_COUNT = 3;
+const MIN_RELATIVE_SCORE = 0.25;
+const SUFFICIENT_TERM_COUNT = 2;
+/** Terms that any complaint may hold: "my knee hurts" is not about period pain. */
+const GENERIC_TERMS = new Set(
+  listQueryTerms(`douleur soigner traitement soulager eviter signe duree prix choisir normal maladie
+    treat treatment cure disease make use take time good bad`),
+);
 
 export interface LibraryMatch {
   id: string;
   title: string;
-  passage: string;
+  passage: Passage;
 }
 
 export type LibrarySearch = (
@@ -32,13 +37,21 @@ function createIndex(documents: SearchDocument[]): MiniSearch<SearchDocument> {
 
 function searchTerms(index: MiniSearch<SearchDocument>, terms: string[]): SearchResult[] {
   // Unlike a search box, a sent question has no half-typed last word.
-  return index.search(terms.join(' '), { tokenize: () => terms, prefix: false });
+  const options = { prefix: false, fuzzy: false };
+  const isIndexed = (term: string): boolean =>
+    index.search(term, { ...options, tokenize: () => [term] }).length > 0;
+  return index.search(terms.join(' '), {
+    ...options,
+    tokenize: () => terms,
+    // A word that the library uses is not a typo for another.
+    fuzzy: (term) => !isIndexed(term) && SEARCH_OPTIONS.searchOptions.fuzzy(term),
+  });
 }
 
 /** A shared word is not an answer: the article must be about a term, and hold enough of the others. */
 function isRelevant(result: SearchResult, queryTerms: string[]): boolean {
-  const isSubject = Object.values(result.match).some((fields) =>
-    fields.some((field) => field !== 'body'),
+  const isSubject = Object.entries(result.match).some(
+    ([term, fields]) => !GENERIC_TERMS.has(term) && fields.some((field) => field !== 'body'),
   );
   const matchedCount = result.queryTerms.length;
   if (!isSubject) {
@@ -48,7 +61,7 @@ function isRelevant(result: SearchResult, queryTerms: string[]): boolean {
 }
 
 /** Returns the section that fits what the question adds to the title, or else the introduction. */
-function selectPassage(article: PublishedArticle, queryTerms: string[]): string {
+function selectPassage(article: PublishedArticle, queryTerms: string[]): Passage {
   const passages = splitPassages(article.body);
   const index = createIndex(
     passages.map(({ heading, text }, passageIndex) => ({
@@ -64,7 +77,7 @@ function selectPassage(article: PublishedArticle, queryTerms: string[]): string 
     queryTerms.filter((term) => !titleTerms.includes(term)),
   );
   const passage = passages[Number(best?.id ?? 0)];
-  return [passage?.heading, passage?.text].filter(Boolean).join('\n\n');
+  return { heading: passage?.heading || article.title, text: passage?.text ?? '' };
 }
 
 function createArticleIndex(

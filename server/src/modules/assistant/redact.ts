@@ -1,5 +1,3 @@
-import { CARD_CODE_ALPHABET } from '../../shared/cardCode.ts';
-
 const PLACEHOLDER = '[removed]';
 const MIN_NAME_LENGTH = 2;
 const CODE_SEPARATOR = '[\\s.\\-–]*';
@@ -8,15 +6,11 @@ const EMAIL_ADDRESS = /[^\s@]+\s?@\s?[^\s@]+/g;
 /** Eight digits or more, the length of the shortest number in the four countries. */
 const PHONE_NUMBER = /[+(]*\d(?:[\s.\-–/()_]{0,3}\d){7,}/g;
 const CALENDAR_DATE = /^(?:[0-3]\d[./-][01]\d[./-]20\d\d|20\d\d-[01]\d-[0-3]\d)$/;
-/** A code as the card prints it, which covers one that she has since replaced. */
-const PRINTED_CARD_CODE = new RegExp(
-  `\\b[${CARD_CODE_ALPHABET}]{4}(?:[ -]?[${CARD_CODE_ALPHABET}]{4}){2}\\b`,
-  'g',
-);
 
 export interface MemberIdentifiers {
   displayName: string;
-  cardCode: string | null;
+  /** Her current code and those that she replaced. */
+  cardCodes: string[];
 }
 
 /** Matches each word of a nickname in decomposed text, whatever its case and accents. */
@@ -37,15 +31,10 @@ function buildNamePatterns(displayName: string): RegExp[] {
 /** Removes e-mail addresses, phone numbers, the nickname and the card code from `text`. */
 export function redactIdentifiers(
   text: string,
-  { displayName, cardCode }: MemberIdentifiers,
+  { displayName, cardCodes }: MemberIdentifiers,
 ): string {
-  const cardPatterns = cardCode ? [new RegExp([...cardCode].join(CODE_SEPARATOR), 'gi')] : [];
-  const patterns = [
-    EMAIL_ADDRESS,
-    ...cardPatterns,
-    PRINTED_CARD_CODE,
-    ...buildNamePatterns(displayName),
-  ];
+  const cardPatterns = cardCodes.map((code) => new RegExp([...code].join(CODE_SEPARATOR), 'gi'));
+  const patterns = [EMAIL_ADDRESS, ...cardPatterns, ...buildNamePatterns(displayName)];
   return patterns
     .reduce((result, pattern) => result.replace(pattern, PLACEHOLDER), text.normalize('NFKD'))
     .replace(PHONE_NUMBER, (digits) => (CALENDAR_DATE.test(digits) ? digits : PLACEHOLDER))

@@ -1,3 +1,4 @@
+import { REPLY_DISCLAIMERS } from '../../shared/assistant.ts';
 import type { EmergencyCategory } from '../../shared/emergency/categories.ts';
 import { getGuidanceText } from '../../shared/emergency/guidance.ts';
 import type { Language } from '../../shared/profile.ts';
@@ -6,8 +7,6 @@ import type { AiReply } from './schemas.ts';
 
 const TEXTS = {
   fr: {
-    disclaimer:
-      'Ceci ne remplace ni un avis médical, ni un diagnostic, ni un traitement, ni les soins d’urgence.',
     doseReferral:
       'Je ne donne pas de dose : la bonne quantité dépend de l’âge, du poids, d’une grossesse et des autres médicaments. Demandez à une sage-femme, à un médecin ou en pharmacie.',
     greeting:
@@ -16,7 +15,6 @@ const TEXTS = {
       'Je n’ai pas de réponse sûre à cette question. Essayez avec d’autres mots, ou parlez-en à une sage-femme ou à un médecin. Si vous vous sentez mal, allez au centre de santé sans attendre.',
   },
   en: {
-    disclaimer: 'This does not replace medical advice, diagnosis, treatment or emergency care.',
     doseReferral:
       'I do not give doses: the right amount depends on age, weight, pregnancy and other medicines. Ask a midwife, a doctor or a pharmacist.',
     greeting:
@@ -36,7 +34,7 @@ export function buildReply(
     kind,
     emergencyCategory: null,
     body,
-    disclaimer: TEXTS[language].disclaimer,
+    disclaimer: REPLY_DISCLAIMERS[language],
     articles: matches.map(({ id, title }) => ({ id, title })),
   };
 }

@@ -8,6 +8,7 @@ const aiReplySchema = z
   .object({
     kind: z.enum(['emergency', 'doseReferral', 'greeting', 'model', 'library', 'noAnswer']),
     emergencyCategory: z.enum(EMERGENCY_CATEGORIES).nullable(),
+    heading: z.string().optional().describe('Set on a library passage'),
     body: z.string(),
     disclaimer: z.string(),
     articles: z.array(z.object({ id: z.string(), title: z.string() })),
