@@ -18,6 +18,12 @@ export function getSlotEnd({ start, durationMin }: { start: Instant; durationMin
   return addMilliseconds(new Date(start), durationMin * MINUTE_MS);
 }
 
+/** When an unanswered request expires. */
+export function getRequestDeadline(slotStart: Instant, createdAt: Instant): Date {
+  const timeoutAt = addMilliseconds(new Date(createdAt), REQUEST_TIMEOUT_MS);
+  return timeoutAt < new Date(slotStart) ? timeoutAt : new Date(slotStart);
+}
+
 /** The last instant at which a member can cancel a confirmed booking. */
 export function getCancellationCutoff(slotStart: Instant): Date {
   return addMilliseconds(new Date(slotStart), -CANCELLATION_CUTOFF_MS);

@@ -1,7 +1,12 @@
-import type { ReminderSources } from '@/lib/reminders/reminder';
+import { isOpenBooking } from '@shared/booking';
+import { useMemo } from 'react';
 
-const NO_BOOKINGS: ReminderSources['openBookings'] = [];
+import { useStoredValue } from '@/hooks/useStoredValue';
+import { sortByStart, type Booking } from '@/lib/booking/bookings';
+import { BOOKING_CACHE } from '@/stores/booking/bookingCache';
 
-export function useOpenBookings(): ReminderSources['openBookings'] {
-  return NO_BOOKINGS;
+/** The stored requested and confirmed bookings, soonest first. */
+export function useOpenBookings(): Booking[] {
+  const { bookings } = useStoredValue(BOOKING_CACHE);
+  return useMemo(() => sortByStart(bookings.filter(isOpenBooking)), [bookings]);
 }

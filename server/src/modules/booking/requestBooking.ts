@@ -3,6 +3,7 @@ import { and, eq, isNull } from 'drizzle-orm';
 import type { Queryable } from '../../db/database.ts';
 import { createHttpError } from '../../http/errors.ts';
 import { MAX_OPEN_BOOKING_COUNT } from '../../shared/booking.ts';
+import { getRequestDeadline } from '../../shared/bookingTimes.ts';
 import { getUser } from '../account/service.ts';
 import { applyDeadlines } from './deadlines.ts';
 import { createBookingError } from './errors.ts';
@@ -12,7 +13,6 @@ import { getParticipantBooking, type ParticipantBooking } from './queries.ts';
 import { enqueueRequestAlert } from './requestAlert.ts';
 import type { BookingRequest } from './schemas.ts';
 import { bookings, slots, type SlotRow } from './tables.ts';
-import { getRequestDeadline } from './transitions.ts';
 import { incrementBookingsRevision } from './updates.ts';
 
 async function isRetriedRequest(

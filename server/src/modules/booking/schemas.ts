@@ -21,6 +21,7 @@ import {
 
 const topicSchema = z.enum(BOOKING_TOPICS).meta({ id: 'BookingTopic' });
 const modeSchema = z.enum(CONSULTATION_MODES).meta({ id: 'ConsultationMode' });
+const durationSchema = z.literal(SLOT_DURATIONS_MIN).meta({ id: 'SlotDurationMin' });
 
 export const idParamsSchema = z.object({ id: idSchema });
 
@@ -56,7 +57,7 @@ export const slotSchema = z
   .object({
     id: idSchema,
     start: instantSchema,
-    durationMin: z.number(),
+    durationMin: durationSchema,
     mode: modeSchema,
     state: z.enum(SLOT_STATES),
   })
@@ -65,7 +66,7 @@ export const slotSchema = z
 export const slotBatchSchema = z
   .strictObject({
     starts: z.array(instantSchema).min(1).max(MAX_UPCOMING_SLOT_COUNT),
-    durationMin: z.literal(SLOT_DURATIONS_MIN),
+    durationMin: durationSchema,
     mode: modeSchema,
   })
   .meta({ id: 'SlotBatch' });
@@ -82,7 +83,7 @@ export const bookingSchema = z
     id: idSchema,
     slotId: idSchema,
     start: instantSchema,
-    durationMin: z.number(),
+    durationMin: durationSchema,
     mode: modeSchema,
     topic: topicSchema,
     country: countrySchema,

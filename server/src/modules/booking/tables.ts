@@ -20,6 +20,7 @@ import {
   CONSULTATION_MODES,
   SLOT_STATES,
   SPECIALTIES,
+  type SlotDurationMin,
 } from '../../shared/booking.ts';
 import { COUNTRIES, LANGUAGES } from '../../shared/profile.ts';
 import { users } from '../account/tables.ts';
@@ -47,7 +48,7 @@ export const slots = pgTable(
     start: timestamp(INSTANT).notNull(),
     /** Stored because a constraint cannot add an interval to a timestamp with time zone. */
     end: timestamp(INSTANT).notNull(),
-    durationMin: integer().notNull(),
+    durationMin: integer().$type<SlotDurationMin>().notNull(),
     mode: text({ enum: CONSULTATION_MODES }).notNull(),
     state: text({ enum: SLOT_STATES }).notNull().default('open'),
     /** Both are set during a member's timed hold, and null while a request holds the slot. */
@@ -85,7 +86,7 @@ export const bookings = pgTable(
     // Copied from the slot, where they never change.
     start: timestamp(INSTANT).notNull(),
     end: timestamp(INSTANT).notNull(),
-    durationMin: integer().notNull(),
+    durationMin: integer().$type<SlotDurationMin>().notNull(),
     mode: text({ enum: CONSULTATION_MODES }).notNull(),
     state: text({ enum: BOOKING_STATES }).notNull(),
     reason: text({ enum: BOOKING_REASONS }),

@@ -1,5 +1,5 @@
 import type { BookingReason, BookingState, SlotState } from '../../shared/booking.ts';
-import { IDLE_TIMEOUT_MS, JOIN_TIMEOUT_MS, REQUEST_TIMEOUT_MS } from '../../shared/bookingTimes.ts';
+import { getRequestDeadline, IDLE_TIMEOUT_MS, JOIN_TIMEOUT_MS } from '../../shared/bookingTimes.ts';
 import { addMilliseconds } from '../../shared/time.ts';
 import type { BookingRow } from './tables.ts';
 
@@ -30,11 +30,6 @@ export const TRANSITIONS = {
 interface Deadline {
   dueAt: Date;
   transition: Transition;
-}
-
-export function getRequestDeadline(slotStart: Date, createdAt: Date): Date {
-  const timeoutAt = addMilliseconds(createdAt, REQUEST_TIMEOUT_MS);
-  return timeoutAt < slotStart ? timeoutAt : slotStart;
 }
 
 /** The transition that time alone will cause, or null in a final state. */

@@ -1,0 +1,62 @@
+import { isOpenBooking } from '@shared/booking';
+import { useRouter } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MODE_ICONS } from '@/components/booking/appearance';
+import { BookingStateTag } from '@/components/booking/BookingStateTag';
+import { IconCircle } from '@/components/Icon';
+import { ListRow } from '@/components/ListRow';
+import { useBookingTexts } from '@/hooks/booking/useBookingTexts';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import type { Booking } from '@/lib/booking/bookings';
+import { joinDetails } from '@/lib/booking/describeBooking';
+
+interface ProBookingRowProps {
+  booking: Booking;
+  /** Shows the time without the day, under a heading that gives the day. */
+  isDayHidden?: boolean;
+  /** False in a card whose buttons are the main action. */
+  hasChevron?: boolean;
+  children?: ReactNode;
+}
+
+/** A booking as the professional sees it. The member's language shows when it is not hers. */
+export function ProBookingRow({
+  booking,
+  isDayHidden,
+  hasChevron = true,
+  children,
+}: ProBookingRowProps): ReactElement {
+  const { t, i18n } = useTranslation();
+  const router = useRouter();
+  const { formatTime } = useDateFormatter();
+  const { startText } = useBookingTexts(booking);
+  const { displayName, ageBand, language } = booking.member;
+  return (
+    <ListRow
+      leading={
+        <IconCircle
+          name={MODE_ICONS[booking.mode]}
+          accent={booking.state === 'requested' ? 'warning' : 'primary'}
+        />
+      }
+      title={joinDetails([
+        isDayHidden ? formatTime(booking.start) : startText,
+        t(`booking.topics.${booking.topic}`),
+      ])}
+      subtitle={joinDetails([
+        displayName,
+        t(`common.ageBands.${ageBand}`),
+        t(`common.countries.${booking.country}`),
+        language === i18n.language ? '' : t(`common.languages.${language}`),
+        t('booking.minutes', { minutes: booking.durationMin }),
+      ])}
+      trailing={hasChevron ? undefined : false}
+      onPress={() => router.navigate(`/bookings/${booking.id}`)}
+    >
+      {!isOpenBooking(booking) && <BookingStateTag booking={booking} />}
+      {children}
+    </ListRow>
+  );
+}
