@@ -29,6 +29,16 @@ interface BookingOptions extends SlotOptions {
   country?: string;
 }
 
+async function executeSql(backend: Backend, statement: string, values: unknown[]) {
+  const client = new pg.Client(backend.databaseUrl);
+  await client.connect();
+  try {
+    await client.query(statement, values);
+  } finally {
+    await client.end();
+  }
+}
+
 /** Returns the `{ token, user }` of a new professional: by default, a verified midwife in Togo. */
 export async function createProfessional(
   backend: Backend,
@@ -51,16 +61,11 @@ export async function createProfessional(
     ageBand: '25+',
   });
   // No route makes a professional, and starting the operator CLI for each test is slow.
-  const client = new pg.Client(backend.databaseUrl);
-  await client.connect();
-  try {
-    await client.query(
-      'insert into professionals (id, specialty, topics, countries, languages, verified) values ($1, $2, $3, $4, $5, $6)',
-      [session.user.id, specialty, topics, countries, languages, verified],
-    );
-  } finally {
-    await client.end();
-  }
+  await executeSql(
+    backend,
+    'insert into professionals (id, specialty, topics, countries, languages, verified) values ($1, $2, $3, $4, $5, $6)',
+    [session.user.id, specialty, topics, countries, languages, verified],
+  );
   return session;
 }
 
@@ -100,4 +105,10 @@ export async function createRequestedBooking(backend: Backend, options: BookingO
 export async function createConfirmedBooking(backend: Backend, options: BookingOptions) {
   const booking = await createRequestedBooking(backend, options);
   return patchBooking(backend, options.professional, booking.id, 'accept');
+}
+
+/** Records that a participant entered the room, without opening it. */
+export async function markJoined(backend: Backend, bookingId: string, role: 'member' | 'pro') {
+  await executeSql(backend, `update bookings set ${role}_joined_at = start where id = $1`, [bookingId]);
+  await executeSql(backend, 'update users set bookings_revision = bookings_revision + 1', []);
 }
