@@ -26,9 +26,12 @@ function FilterChips({
   onPress(): void;
 }): ReactElement {
   const { t } = useTranslation();
+  const modeLabel = filter.mode
+    ? t(`booking.modes.${filter.mode}`)
+    : t('booking.filters.anyModeChip');
   const chips = [
     { label: t(`booking.topics.${filter.topic}`), isSelected: true },
-    { label: t(`booking.modes.${filter.mode ?? 'any'}`), isSelected: filter.mode !== undefined },
+    { label: modeLabel, isSelected: filter.mode !== undefined },
     { label: t(`common.countries.${filter.country}`), isSelected: false },
   ];
   return (

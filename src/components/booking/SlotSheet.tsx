@@ -62,7 +62,11 @@ function SlotForm({
         showsMode={filter.mode === undefined}
         onSelect={selectSlot}
       />
-      {hold && <HoldSummary hold={hold} />}
+      {hold ? (
+        <HoldSummary hold={hold} />
+      ) : (
+        <Notice accent="primary" icon="clock" text={t('booking.slots.holdHint')} />
+      )}
       {errorMessage ? <Notice accent="danger" icon="alert-circle" text={errorMessage} /> : null}
       <Button
         label={t('booking.slots.submit')}

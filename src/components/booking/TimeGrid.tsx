@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { Icon } from '@/components/Icon';
 import { SPACING } from '@/constants/theme';
@@ -11,6 +12,9 @@ import { useColors } from '@/providers/ThemeProvider';
 
 import { MODE_ICONS } from './appearance';
 
+/** Two rows. */
+const COLLAPSED_SLOT_COUNT = 6;
+
 interface TimeGridProps {
   slots: Slot[];
   selectedSlotId: string | undefined;
@@ -19,6 +23,7 @@ interface TimeGridProps {
   onSelect(slot: Slot): void;
 }
 
+/** A long day collapses around the selected time, which keeps the submit button in view. */
 export function TimeGrid({
   slots,
   selectedSlotId,
@@ -29,6 +34,17 @@ export function TimeGrid({
   const { t } = useTranslation();
   const colors = useColors();
   const { formatTime } = useDateFormatter();
+  const [expandedForSlotId, setExpandedForSlotId] = useState<string>();
+
+  const selectedIndex = slots.findIndex(({ id }) => id === selectedSlotId);
+  const isCollapsed =
+    selectedIndex >= 0 &&
+    slots.length > COLLAPSED_SLOT_COUNT &&
+    expandedForSlotId !== selectedSlotId;
+  const firstIndex = selectedIndex - (selectedIndex % COLLAPSED_SLOT_COUNT);
+  const shownSlots = isCollapsed
+    ? slots.slice(firstIndex, firstIndex + COLLAPSED_SLOT_COUNT)
+    : slots;
 
   function renderIndicator({ id, mode }: Slot): ReactElement | null {
     if (id === pendingSlotId) {
@@ -40,19 +56,28 @@ export function TimeGrid({
   }
 
   return (
-    <View role="radiogroup" aria-label={t('booking.slots.chooseTime')} style={styles.grid}>
-      {slots.map((slot) => (
-        <View key={slot.id} style={styles.cell}>
-          <Chip
-            label={formatTime(slot.start)}
-            leading={renderIndicator(slot)}
-            isSelected={slot.id === selectedSlotId}
-            onPress={() => onSelect(slot)}
-            style={styles.chip}
-          />
-        </View>
-      ))}
-    </View>
+    <>
+      <View role="radiogroup" aria-label={t('booking.slots.chooseTime')} style={styles.grid}>
+        {shownSlots.map((slot) => (
+          <View key={slot.id} style={styles.cell}>
+            <Chip
+              label={formatTime(slot.start)}
+              leading={renderIndicator(slot)}
+              isSelected={slot.id === selectedSlotId}
+              onPress={() => onSelect(slot)}
+              style={styles.chip}
+            />
+          </View>
+        ))}
+      </View>
+      {isCollapsed && (
+        <Button
+          variant="text"
+          label={t('booking.slots.showAllTimes')}
+          onPress={() => setExpandedForSlotId(selectedSlotId)}
+        />
+      )}
+    </>
   );
 }
 

@@ -40,7 +40,7 @@ function RoomTag({ booking }: BookingCardProps): ReactElement | null {
 export function ConsultationCard({ booking }: BookingCardProps): ReactElement {
   return (
     <Card style={styles.card}>
-      <ProBookingRow booking={booking} isDayHidden hasChevron={false} />
+      <ProBookingRow booking={booking} isDayHidden isCardHeader />
       <RoomTag booking={booking} />
       <JoinButton booking={booking} style={styles.joinButton} />
     </Card>
@@ -54,7 +54,7 @@ export function RequestCard({ booking }: BookingCardProps): ReactElement {
   const deadline = getRequestDeadline(booking.start, booking.createdAt);
   return (
     <Card style={styles.card}>
-      <ProBookingRow booking={booking} hasChevron={false}>
+      <ProBookingRow booking={booking} isCardHeader>
         {deadline < new Date(booking.start) && (
           <AppText variant="secondary" color="warning">
             {t('pro.requests.answerBy', { time: formatRelativeDateTime(deadline, now) })}

@@ -16,8 +16,8 @@ interface ProBookingRowProps {
   booking: Booking;
   /** Shows the time without the day, under a heading that gives the day. */
   isDayHidden?: boolean;
-  /** False in a card whose buttons are the main action. */
-  hasChevron?: boolean;
+  /** Above a card's buttons, the duration takes the chevron's space. */
+  isCardHeader?: boolean;
   children?: ReactNode;
 }
 
@@ -25,7 +25,7 @@ interface ProBookingRowProps {
 export function ProBookingRow({
   booking,
   isDayHidden,
-  hasChevron = true,
+  isCardHeader,
   children,
 }: ProBookingRowProps): ReactElement {
   const { t, i18n } = useTranslation();
@@ -50,9 +50,9 @@ export function ProBookingRow({
         t(`common.ageBands.${ageBand}`),
         t(`common.countries.${booking.country}`),
         language === i18n.language ? '' : t(`common.languages.${language}`),
-        t('booking.minutes', { minutes: booking.durationMin }),
+        isCardHeader ? t('booking.minutes', { minutes: booking.durationMin }) : '',
       ])}
-      trailing={hasChevron ? undefined : false}
+      trailing={isCardHeader ? false : undefined}
       onPress={() => router.navigate(`/bookings/${booking.id}`)}
     >
       {!isOpenBooking(booking) && <BookingStateTag booking={booking} />}

@@ -41,6 +41,7 @@ export const booking: typeof fr.booking = {
     title: 'My search',
     topic: 'What would you like to talk about?',
     mode: 'How?',
+    anyModeChip: 'Mode',
     modeHint: 'Chat uses very little data.',
     country: 'In which country?',
     apply: 'Show health workers',
@@ -61,6 +62,8 @@ export const booking: typeof fr.booking = {
   slots: {
     days: 'Day',
     chooseTime: 'Choose a time',
+    showAllTimes: 'Show all times',
+    holdHint: 'The time you choose is kept for you for 5\u00a0minutes.',
     held: 'This slot is yours for another {{minutes}}\u00a0min\u00a0{{seconds}}\u00a0s',
     holdExpired: 'This slot is no longer kept for you. You can ask for it if it is still free.',
     startsSoon: 'This is less than 2 hours away: once accepted, it cannot be cancelled.',
@@ -82,7 +85,7 @@ export const booking: typeof fr.booking = {
     no_show: 'Missed',
   },
   explanations: {
-    requested: '{{name}} has until {{deadline}} to answer. Open Karité to see the answer.',
+    requested: '{{name}} has until {{deadline}} to answer. Come back to Karité to see the answer.',
     confirmed: '{{name}} accepted. You can join from 10 minutes before the start.',
     declined: '{{name}} cannot see you at this time. You can choose another one.',
     expired: '{{name}} could not answer in time. You can choose another time.',

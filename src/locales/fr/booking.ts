@@ -40,6 +40,7 @@ export const booking = {
     title: 'Ma recherche',
     topic: 'De quoi voulez-vous parler ?',
     mode: 'Comment ?',
+    anyModeChip: 'Mode',
     modeHint: 'L’écrit consomme très peu de données.',
     country: 'Dans quel pays ?',
     apply: 'Voir les soignants',
@@ -48,7 +49,7 @@ export const booking = {
     nextSlot: 'Libre {{time}}',
     verified: 'Profil vérifié',
     privacy:
-      'Le soignant voit votre surnom, votre tranche d’âge, le pays, la langue et le sujet. Jamais votre numéro ni votre e-mail.',
+      'Le soignant voit votre surnom, votre tranche d’âge, le pays, la langue et le sujet. Jamais votre numéro ni votre adresse e-mail.',
     empty: {
       title: 'Personne n’est libre pour le moment',
       widenMode: 'Cherchez à la fois par écrit et en vidéo pour avoir plus de choix.',
@@ -60,6 +61,8 @@ export const booking = {
   slots: {
     days: 'Jour',
     chooseTime: 'Choisissez l’heure',
+    showAllTimes: 'Voir toutes les heures',
+    holdHint: 'L’heure choisie vous est réservée pendant 5\u00a0minutes.',
     held: 'Ce créneau vous est réservé encore {{minutes}}\u00a0min\u00a0{{seconds}}\u00a0s',
     holdExpired:
       'Ce créneau ne vous est plus réservé. Vous pouvez le demander s’il est encore libre.',
@@ -83,7 +86,8 @@ export const booking = {
     no_show: 'Manqué',
   },
   explanations: {
-    requested: '{{name}} a jusqu’à {{deadline}} pour répondre. Ouvrez Karité pour voir sa réponse.',
+    requested:
+      '{{name}} a jusqu’à {{deadline}} pour répondre. Revenez dans Karité pour voir sa réponse.',
     confirmed: '{{name}} a accepté. Vous pourrez entrer 10 minutes avant l’heure.',
     declined:
       '{{name}} ne peut pas vous recevoir à cette heure. Vous pouvez choisir un autre moment.',
