@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { completeWelcome, signInByPhone } from './support/onboarding';
+import { completeWelcome, signInByPhone, verifyPhoneNumber } from './support/onboarding';
 
 test('acceptance 1: after Welcome for Togo, in French, aged 20-24, Home shows the empty tracking prompt', async ({
   device,
@@ -16,13 +16,15 @@ test('a period logged without an account moves into the account at sign-in', asy
 }) => {
   await completeWelcome(device);
   await device.tapControl('Continuer sans compte');
+  await device.tapControl('Plus tard');
   await device.tapControl('Noter mes règles');
   await device.tapControl('Enregistrer');
   await device.tapControl('Moi', 'tab');
   await device.tapControl('Me connecter');
-  await signInByPhone(device);
+  await verifyPhoneNumber(device);
 
   await device.tapControl('Oui, l’ajouter à mon compte');
+  await device.tapControl('Plus tard');
 
   await expect(device.getControl('Accueil', 'tab')).toBeVisible();
   await device.syncNow();

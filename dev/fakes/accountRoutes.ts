@@ -11,12 +11,15 @@ export interface FakeAccounts {
   createSession(fields?: Partial<User>): Schemas['SignInResult'];
   getUserByToken(token: string): User;
   revokeSessions(): void;
+  /** Each account's PIN, by e-mail address. */
+  pins: Map<string | null, string | null>;
 }
 
 /** Sign-in accepts any code, and treats every identifier as an e-mail address. */
 export function addAccountRoutes(router: FakeRouter, clock: Clock): FakeAccounts {
   const usersByEmail = new Map<string | null, User>();
   const usersByToken = new Map<string, User>();
+  const pins: FakeAccounts['pins'] = new Map();
 
   function createSession({
     email = 'afi@example.org',
@@ -54,8 +57,13 @@ export function addAccountRoutes(router: FakeRouter, clock: Clock): FakeAccounts
   router.setHandler(
     'post',
     '/auth/verify',
-    ({ body: { identifier, country, language, ageBand } }) =>
-      createSession({ email: identifier, country, language, ageBand }),
+    ({ body: { identifier, country, language, ageBand, pin } }) => {
+      const expectedPin = pins.get(identifier);
+      if (expectedPin && pin !== expectedPin) {
+        throw new FakeHttpError(403, pin ? 'pin_incorrect' : 'pin_required');
+      }
+      return createSession({ email: identifier, country, language, ageBand });
+    },
   );
   router.setHandler('post', '/auth/sign-out', ({ token }) => void usersByToken.delete(token));
   router.setHandler('get', '/me', ({ token }) => getUserByToken(token));
@@ -63,6 +71,19 @@ export function addAccountRoutes(router: FakeRouter, clock: Clock): FakeAccounts
     const user = getUserByToken(token);
     return Object.assign(user, body, { profileRevision: user.profileRevision + 1 });
   });
+  router.setHandler(
+    'put',
+    '/me/pin',
+    ({ token, body }) => void pins.set(getUserByToken(token).email, body.newPin),
+  );
+  router.setHandler('put', '/me/identifier', ({ token, body }) =>
+    Object.assign(getUserByToken(token), { email: body.identifier }),
+  );
+  router.setHandler(
+    'post',
+    '/me/deletion',
+    ({ token }) => void usersByEmail.delete(getUserByToken(token).email),
+  );
 
-  return { createSession, getUserByToken, revokeSessions: () => usersByToken.clear() };
+  return { pins, createSession, getUserByToken, revokeSessions: () => usersByToken.clear() };
 }

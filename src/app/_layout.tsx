@@ -12,6 +12,8 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
 import { Signpost } from '@/components/illustrations/Signpost';
+import { LockGate } from '@/components/privacy/LockGate';
+import { SessionBoundary } from '@/components/privacy/SessionBoundary';
 import { Screen } from '@/components/Screen';
 import { StatusView } from '@/components/StatusView';
 import { UnreadableDataScreen } from '@/components/sync/UnreadableDataScreen';
@@ -48,7 +50,10 @@ function RootNavigator(): ReactElement {
   const account = useStore(useRuntime().session, getActiveAccount);
   const role = account?.getProfile().role;
   return (
-    <Stack screenOptions={useStackOptions()}>
+    <Stack
+      screenOptions={useStackOptions()}
+      screenLayout={({ children }) => <SessionBoundary>{children}</SessionBoundary>}
+    >
       <Stack.Screen name="index" />
       <Stack.Protected guard={!account || account.isGuest}>
         <Stack.Screen name="(onboarding)" />
@@ -85,7 +90,13 @@ export default function RootLayout(): ReactElement | null {
     <GestureHandlerRootView>
       <KeyboardProvider>
         <StatusBar style="auto" />
-        {status === 'unreadable' ? <UnreadableDataScreen /> : <RootNavigator />}
+        {status === 'unreadable' ? (
+          <UnreadableDataScreen />
+        ) : (
+          <LockGate>
+            <RootNavigator />
+          </LockGate>
+        )}
       </KeyboardProvider>
     </GestureHandlerRootView>
   );

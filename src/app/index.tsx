@@ -3,14 +3,19 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { useWelcomeAnswers } from '@/hooks/onboarding/useWelcomeAnswers';
+import { useDeviceState } from '@/hooks/useDeviceState';
 import { useRuntime } from '@/providers/RuntimeProvider';
-import { getActiveAccount } from '@/stores/sessionStore';
 
 export default function StartRoute(): ReactElement {
-  const account = useStore(useRuntime().session, getActiveAccount);
+  const session = useStore(useRuntime().session);
+  const { localAccounts } = useDeviceState();
   const hasCompletedWelcome = useWelcomeAnswers() !== null;
-  if (account) {
-    return <Redirect href={account.getProfile().role === 'pro' ? '/day' : '/home'} />;
+  if (session.status === 'active') {
+    return <Redirect href={session.account.getProfile().role === 'pro' ? '/day' : '/home'} />;
+  }
+  const hasExpired = session.status === 'signedOut' && session.hasExpired;
+  if (localAccounts.length > 0 && !hasExpired) {
+    return <Redirect href="/accounts" />;
   }
   return <Redirect href={hasCompletedWelcome ? '/sign-in' : '/welcome'} />;
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
+import { useIsConcealed } from '@/hooks/privacy/useLock';
 import { createStylesHook } from '@/providers/ThemeProvider';
 
 import { AppText } from './AppText';
@@ -26,9 +27,12 @@ export function Dialog({
   dismissLabel,
   onDismiss,
   children,
-}: DialogProps): ReactElement {
+}: DialogProps): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
+  if (useIsConcealed()) {
+    return null;
+  }
   return (
     <Modal
       transparent

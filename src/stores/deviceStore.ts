@@ -2,6 +2,7 @@ import type { AgeBand, Country, Language } from '@shared/profile';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createTaskQueue } from '@/lib/createTaskQueue';
+import type { LocalAccount } from '@/lib/privacy/localAccounts';
 import { StorageWriteError } from '@/lib/storage/errors';
 import { parseEntry, serializeEntry } from '@/lib/storage/format';
 import type { Services } from '@/services/Services';
@@ -16,6 +17,7 @@ export interface DeviceState {
   ageBand: AgeBand | null;
   consent: { version: number; acceptedAt: string } | null;
   activeAccountId: string | null;
+  localAccounts: LocalAccount[];
 }
 
 export interface DeviceStore extends StoreApi<DeviceState> {
@@ -40,6 +42,7 @@ export function createDeviceStore({ keyValues, system }: Services): DeviceStore 
     ageBand: null,
     consent: null,
     activeAccountId: null,
+    localAccounts: [],
   }));
 
   return {

@@ -1,5 +1,6 @@
 import { SINGLETON_RECORD_ID } from '@shared/records';
 
+import type { PinStorage } from '@/lib/privacy/pinStorage';
 import { hasEncryptedStorage, openEncryptedStorage } from '@/lib/storage/encryptedStorage';
 import { UnreadableKeyError } from '@/lib/storage/errors';
 import { findLocalRecord, type LocalRecord } from '@/lib/sync/records';
@@ -10,17 +11,29 @@ import { readStoredRecords } from './recordStore';
 
 const EARLIEST_UPDATED_AT = new Date(0).toISOString();
 
-/** Returns what was entered on this phone without an account. Unreadable data is left as it is. */
+/** Returns what was entered on this phone without an account. */
 export async function readGuestRecords(services: StorageServices): Promise<LocalRecord[]> {
   if (!(await hasEncryptedStorage(services, GUEST_ACCOUNT_ID))) {
     return [];
   }
+  const storage = await openEncryptedStorage(services, GUEST_ACCOUNT_ID);
+  return readStoredRecords(storage).filter((record) => record.data && record.type !== 'reminder');
+}
+
+/** `protected` does not say whether records exist. Unreadable data offers nothing to adopt, so it is `empty`. */
+export async function getGuestStatus(
+  services: StorageServices,
+  pins: PinStorage,
+): Promise<'empty' | 'unprotected' | 'protected'> {
   try {
-    const storage = await openEncryptedStorage(services, GUEST_ACCOUNT_ID);
-    return readStoredRecords(storage).filter((record) => record.data && record.type !== 'reminder');
+    const hasGuest = await hasEncryptedStorage(services, GUEST_ACCOUNT_ID);
+    if (hasGuest && (await pins.readSettings(GUEST_ACCOUNT_ID))) {
+      return 'protected';
+    }
+    return (await readGuestRecords(services)).length > 0 ? 'unprotected' : 'empty';
   } catch (error) {
     if (error instanceof UnreadableKeyError) {
-      return [];
+      return 'empty';
     }
     throw error;
   }

@@ -1,122 +1,84 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { createApiClient, type ApiClientOptions } from '@/lib/api/client';
+import type { RequestError } from '@/lib/api/RequestError';
 import { createTaskQueue } from '@/lib/createTaskQueue';
+import { removeLocalAccount } from '@/lib/privacy/localAccounts';
+import type { PinStorage } from '@/lib/privacy/pinStorage';
 import { getTokenSecretName, wipeAccount } from '@/lib/privacy/wipeAccount';
-import { openEncryptedStorage } from '@/lib/storage/encryptedStorage';
-import { UnreadableKeyError } from '@/lib/storage/errors';
-import { sampleServerClock } from '@/lib/sync/serverClock';
-import type { Services } from '@/services/Services';
+import { hasEncryptedStorage } from '@/lib/storage/encryptedStorage';
 import type { Schemas } from '@/types/models';
 
-import { createAccount, GUEST_ACCOUNT_ID, SERVER_CLOCK, type Account } from './account';
-import type { ConnectionStore } from './connectionStore';
-import type { DeviceStore } from './deviceStore';
+import { GUEST_ACCOUNT_ID, type Account } from './account';
 import { adoptGuestRecords, readGuestRecords } from './guestRecords';
-import { STORED_PROFILE, storeServerProfile, type Profile } from './profileStore';
+import { storeGuestProfile, storeSignInResult, type GuestProfile } from './privacy/accountSetup';
+import {
+  createAccountTransitions,
+  getActiveAccount,
+  type SessionDependencies,
+  type SessionState,
+} from './privacy/activeAccount';
+import type { DeletionStore } from './privacy/deletionStore';
+import { STORED_PROFILE } from './profileStore';
 
-export type SessionState =
-  | { status: 'loading' }
-  | { status: 'signedOut'; hasExpired: boolean }
-  | { status: 'active'; account: Account }
-  /** The account's data exists but could not be opened. Nothing was changed. */
-  | { status: 'unreadable'; accountId: string | null };
+export { getActiveAccount };
 
-export type GuestProfile = Pick<Profile, 'country' | 'language' | 'ageBand'>;
+interface SignInOptions {
+  /** The account's PIN, which the server has accepted. */
+  pin?: string;
+  /** Moves the guest's records into the account. The caller has verified the guest's PIN. */
+  shouldAdoptGuestRecords?: boolean;
+}
 
 export interface SessionStore extends StoreApi<SessionState> {
   /** Opens the account that was active when the app last ran. */
   restoreSession(): Promise<void>;
-  continueAsGuest(profile: GuestProfile): Promise<void>;
-  signIn(
-    result: Schemas['SignInResult'],
-    options?: { shouldAdoptGuestRecords: boolean },
-  ): Promise<void>;
+  /** `profile` and `pin` apply to a new guest only. An existing one opens as it is, locked if it has a PIN. */
+  continueAsGuest(profile: GuestProfile, pin?: string): Promise<void>;
+  signIn(result: Schemas['SignInResult'], options?: SignInOptions): Promise<void>;
+  /** Lets another person use the app. The account stays in the device's `localAccounts`. */
+  suspendSession(): Promise<void>;
+  /** Opens one of the device's `localAccounts`, locked if it has a PIN. */
+  resumeSession(accountId: string): Promise<void>;
+  /** Revokes the token and keeps the records, which only a new sign-in to that account opens. */
+  revokeSession(): Promise<void>;
   /** Wipes the active or unreadable account from this phone. */
   signOut(): Promise<void>;
+  /** Wipes the account from this phone, and asks the server to delete it. */
+  deleteAccount(): Promise<void>;
 }
 
-interface SessionOptions {
-  services: Services;
-  device: DeviceStore;
-  connection: ConnectionStore;
-  apiOptions: ApiClientOptions;
-}
-
-export function getActiveAccount(state: SessionState): Account | null {
-  return state.status === 'active' ? state.account : null;
-}
-
-export function createSessionStore({
-  services,
-  device,
-  connection,
-  apiOptions,
-}: SessionOptions): SessionStore {
+export function createSessionStore(
+  dependencies: SessionDependencies & { pins: PinStorage; deletions: DeletionStore },
+): SessionStore {
+  const { services, device, pins, deletions } = dependencies;
   const store = createStore<SessionState>(() => ({ status: 'loading' }));
   const enqueueTask = createTaskQueue();
+  const { activateAccount, suspendAccount, expireAccount, eraseAccount } = createAccountTransitions(
+    store,
+    dependencies,
+    // A failure leaves the token stored, so the next start receives the same 401.
+    (account, error) =>
+      void Promise.allSettled([enqueueTask(() => handleUnauthorized(account, error))]),
+  );
 
-  /** Returns to Sign-in and keeps the account's records and sync queue for its next sign-in. */
-  async function expireSession(account: Account): Promise<void> {
-    if (getActiveAccount(store.getState()) !== account) {
-      return;
+  async function handleUnauthorized(account: Account, error: RequestError): Promise<void> {
+    if (account.token && getActiveAccount(store.getState()) === account) {
+      await (error.code === 'account_deleted' ? eraseAccount() : expireAccount(account));
     }
-    await account.close();
-    await device.updateState({ activeAccountId: null, ageBand: account.getProfile().ageBand });
-    store.setState({ status: 'signedOut', hasExpired: true }, true);
   }
 
-  async function openAccount(id: string, token: string | null): Promise<Account> {
-    const storage = await openEncryptedStorage(services, id);
-    const api = createApiClient({
-      ...apiOptions,
-      token,
-      onUnauthorized: () => token && void enqueueTask(() => expireSession(account)),
-    });
-    const account = createAccount({ id, token, api, services, connection, storage });
-    return account;
-  }
-
-  /** Opens an account, lets `prepareAccount` write to it, then makes it the active one. */
-  async function activateAccount(
-    id: string,
-    token: string | null,
-    prepareAccount?: (account: Account) => Promise<void>,
-  ): Promise<void> {
-    const previousAccount = getActiveAccount(store.getState());
-    try {
-      const account = await openAccount(id, token);
-      await prepareAccount?.(account);
-      if (!account.values.getValue(STORED_PROFILE) || (!token && !account.isGuest)) {
-        store.setState({ status: 'signedOut', hasExpired: !account.isGuest }, true);
-        return;
-      }
-      const { language, country } = account.getProfile();
-      if (device.getState().activeAccountId !== id) {
-        await device.updateState({ activeAccountId: id, language, country, ageBand: null });
-      }
-      store.setState({ status: 'active', account }, true);
-      if (token) {
-        account.sync.start();
-      }
-    } catch (error) {
-      if (!(error instanceof UnreadableKeyError)) {
-        throw error;
-      }
-      store.setState({ status: 'unreadable', accountId: id }, true);
-    }
-    await previousAccount?.close();
+  async function resumeSession(id: string): Promise<void> {
+    await activateAccount({ id, token: await services.secrets.readSecret(getTokenSecretName(id)) });
   }
 
   async function restoreSession(): Promise<void> {
+    // Both finish what an earlier process left. Neither may block the start, which repeats them.
+    await Promise.allSettled([deletions.restoreRequests(), services.exportFiles.deleteFiles()]);
     try {
       await device.loadState();
       const { activeAccountId } = device.getState();
       if (activeAccountId) {
-        await activateAccount(
-          activeAccountId,
-          await services.secrets.readSecret(getTokenSecretName(activeAccountId)),
-        );
+        await resumeSession(activeAccountId);
       } else {
         store.setState({ status: 'signedOut', hasExpired: false }, true);
       }
@@ -125,69 +87,83 @@ export function createSessionStore({
     }
   }
 
-  function continueAsGuest(guestProfile: GuestProfile): Promise<void> {
-    return activateAccount(GUEST_ACCOUNT_ID, null, async ({ id, values }) => {
-      if (!values.getValue(STORED_PROFILE)) {
-        const createdAt = services.clock.now().toISOString();
-        await storeServerProfile(values, {
-          ...guestProfile,
-          id,
-          role: 'member',
-          displayName: '',
-          phone: null,
-          email: null,
-          createdAt,
-          profileRevision: 0,
-        });
-      }
-    });
-  }
-
-  async function signIn(
-    { token, user, serverTime }: Schemas['SignInResult'],
-    shouldAdoptGuestRecords: boolean,
-  ): Promise<void> {
-    await activateAccount(user.id, token, async (account) => {
-      await services.secrets.writeSecret(getTokenSecretName(user.id), token);
-      await storeServerProfile(account.values, user);
-      await account.values.setValue(
-        SERVER_CLOCK,
-        sampleServerClock(serverTime, services.clock.now()),
-      );
-      // Restoring a server backup ends all sessions, so a new session offers every record again.
-      await account.records.replica.resetSync();
-      if (shouldAdoptGuestRecords) {
-        await adoptGuestRecords(account, await readGuestRecords(services));
-      }
-    });
-    if (shouldAdoptGuestRecords && store.getState().status === 'active') {
-      await wipeAccount(services, GUEST_ACCOUNT_ID);
+  async function continueAsGuest(profile: GuestProfile, pin?: string): Promise<void> {
+    const isNew = !(await hasEncryptedStorage(services, GUEST_ACCOUNT_ID));
+    if (isNew) {
+      // Without `pin`, this removes one that the iOS Keychain kept from an earlier install.
+      await pins.writePin(GUEST_ACCOUNT_ID, pin ?? null);
     }
+    await activateAccount({
+      id: GUEST_ACCOUNT_ID,
+      token: null,
+      isPinVerified: isNew,
+      async prepareAccount(account) {
+        if (!account.values.getValue(STORED_PROFILE)) {
+          await storeGuestProfile(services, account, profile);
+        }
+      },
+    });
   }
 
-  async function signOut(): Promise<void> {
-    const state = store.getState();
-    const account = getActiveAccount(state);
-    const accountId = state.status === 'unreadable' ? state.accountId : account?.id;
+  function signIn(result: Schemas['SignInResult'], options: SignInOptions = {}): Promise<void> {
+    return activateAccount({
+      id: result.user.id,
+      token: result.token,
+      isPinVerified: true,
+      async prepareAccount(account) {
+        await pins.writePin(account.id, options.pin ?? null);
+        await storeSignInResult(services, account, result);
+        if (options.shouldAdoptGuestRecords) {
+          await moveGuestRecords(account);
+        }
+      },
+    });
+  }
+
+  /** The guest is wiped only after its records are stored in `account`. */
+  async function moveGuestRecords(account: Account): Promise<void> {
+    await adoptGuestRecords(account, await readGuestRecords(services));
+    await getActiveAccount(store.getState())?.close();
+    await wipeAccount(services, GUEST_ACCOUNT_ID);
+    await device.updateState({
+      localAccounts: removeLocalAccount(device.getState().localAccounts, GUEST_ACCOUNT_ID),
+    });
+  }
+
+  /** Not awaited: it must not hold up an offline phone, whose only copy of the token is removed next. */
+  function revokeToken(account: Account | null): void {
     if (account?.token) {
-      // Not awaited: sign-out works offline, and the only copy of the token is wiped below.
       void Promise.allSettled([account.api.POST('/auth/sign-out')]);
     }
-    await account?.close();
-    if (accountId) {
-      await wipeAccount(services, accountId);
-    }
-    await services.push.cancelAll();
-    await device.updateState({ activeAccountId: null, ageBand: null, consent: null });
-    store.setState({ status: 'signedOut', hasExpired: false }, true);
   }
 
   return {
     ...store,
     restoreSession: () => enqueueTask(restoreSession),
-    continueAsGuest: (profile) => enqueueTask(() => continueAsGuest(profile)),
-    signIn: (result, options) =>
-      enqueueTask(() => signIn(result, options?.shouldAdoptGuestRecords ?? false)),
-    signOut: () => enqueueTask(signOut),
+    continueAsGuest: (profile, pin) => enqueueTask(() => continueAsGuest(profile, pin)),
+    signIn: (result, options) => enqueueTask(() => signIn(result, options)),
+    suspendSession: () => enqueueTask(suspendAccount),
+    resumeSession: (accountId) => enqueueTask(() => resumeSession(accountId)),
+    revokeSession: () =>
+      enqueueTask(async () => {
+        const account = getActiveAccount(store.getState());
+        if (account) {
+          revokeToken(account);
+          await expireAccount(account);
+        }
+      }),
+    signOut: () =>
+      enqueueTask(() => {
+        revokeToken(getActiveAccount(store.getState()));
+        return eraseAccount();
+      }),
+    deleteAccount: () =>
+      enqueueTask(async () => {
+        const token = getActiveAccount(store.getState())?.token;
+        if (token) {
+          await deletions.queueRequest(token);
+        }
+        await eraseAccount();
+      }),
   };
 }

@@ -1,69 +1,75 @@
-import { Redirect, useRouter } from 'expo-router';
+import { Redirect } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
-import { RowCard } from '@/components/Card';
-import { IconCircle } from '@/components/Icon';
-import { ListRow } from '@/components/ListRow';
+import { AccountPinForm } from '@/components/onboarding/AccountPinForm';
+import { AccountResetResult } from '@/components/onboarding/AccountReset';
 import { CodeForm } from '@/components/onboarding/CodeForm';
 import { GuestRecordsQuestion } from '@/components/onboarding/GuestRecordsQuestion';
-import { IdentifierForm } from '@/components/onboarding/IdentifierForm';
+import { PinOffer } from '@/components/onboarding/PinOffer';
+import { SignInStart } from '@/components/onboarding/SignInStart';
 import { useSignIn } from '@/hooks/onboarding/useSignIn';
 import { useWelcomeAnswers, type WelcomeAnswers } from '@/hooks/onboarding/useWelcomeAnswers';
-import { useAction } from '@/hooks/useAction';
-import { useRuntime } from '@/providers/RuntimeProvider';
 
 function SignInSteps({ answers }: { answers: WelcomeAnswers }): ReactElement {
-  const { t } = useTranslation();
-  const router = useRouter();
-  const session = useStore(useRuntime().session);
-  const { step, ...signIn } = useSignIn(answers);
-  const guestStart = useAction(signIn.continueAsGuest);
+  const { step, ...flow } = useSignIn(answers);
 
-  if (step.name === 'guestRecords') {
-    return (
-      <GuestRecordsQuestion
-        onAnswer={(shouldAdopt) => signIn.finishSignIn(step.result, shouldAdopt)}
-      />
-    );
+  function restartFlow(): void {
+    flow.editIdentifier('');
   }
-  if (step.name === 'code') {
-    return (
-      <CodeForm
-        identifier={step.identifier}
-        onSubmit={(code) => signIn.verifyCode(step.identifier, code)}
-        onResend={() => signIn.requestCode(step.identifier)}
-        onBack={() => signIn.editIdentifier(step.identifier)}
-      />
-    );
+
+  switch (step.name) {
+    case 'identifier':
+      return (
+        <SignInStart
+          country={answers.country}
+          initialIdentifier={step.identifier}
+          onSubmit={flow.requestCode}
+          onContinueAsGuest={flow.startGuestOpening}
+        />
+      );
+    case 'code':
+      return (
+        <CodeForm
+          identifier={step.identifier}
+          onSubmit={(code) => flow.verifyCode({ identifier: step.identifier, code })}
+          onResend={() => flow.requestCode(step.identifier)}
+          onBack={() => flow.editIdentifier(step.identifier)}
+        />
+      );
+    case 'accountPin':
+      return (
+        <AccountPinForm
+          onSubmit={(pin) => flow.verifyPin(step.proof, pin)}
+          onReset={() => flow.resetAccount(step.proof)}
+          onBack={() => flow.editIdentifier(step.proof.identifier)}
+        />
+      );
+    case 'resetScheduled':
+      return (
+        <AccountResetResult
+          deletionScheduledFor={step.deletionScheduledFor}
+          onClose={restartFlow}
+        />
+      );
+    case 'guestRecords':
+      return (
+        <GuestRecordsQuestion
+          needsPin={step.needsPin}
+          onAdopt={(guestPin) => flow.adoptGuestRecords(step.credentials, guestPin)}
+          onDecline={() => flow.declineGuestRecords(step.credentials)}
+        />
+      );
+    case 'pinOffer':
+      return (
+        <PinOffer
+          isGuest={false}
+          onAnswer={(pin) => flow.answerPinOffer(step.credentials, pin)}
+          onBack={restartFlow}
+        />
+      );
+    case 'guestPinOffer':
+      return <PinOffer isGuest onAnswer={flow.openGuest} onBack={restartFlow} />;
   }
-  return (
-    <IdentifierForm
-      title={t('onboarding.signIn.header')}
-      message={t('onboarding.signIn.message')}
-      notice={
-        session.status === 'signedOut' && session.hasExpired
-          ? t('onboarding.signIn.expired')
-          : undefined
-      }
-      country={answers.country}
-      initialIdentifier={step.identifier}
-      onSubmit={signIn.requestCode}
-      onBack={() => (router.canGoBack() ? router.back() : router.replace('/welcome'))}
-    >
-      {session.status === 'signedOut' && (
-        <RowCard>
-          <ListRow
-            leading={<IconCircle name="smartphone" />}
-            title={t('onboarding.signIn.guest')}
-            subtitle={t('onboarding.signIn.guestHint')}
-            onPress={guestStart.run}
-          />
-        </RowCard>
-      )}
-    </IdentifierForm>
-  );
 }
 
 export default function SignInScreen(): ReactElement {

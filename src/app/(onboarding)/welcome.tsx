@@ -5,12 +5,13 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { Header } from '@/components/Header';
+import { BackButton, Header } from '@/components/Header';
 import { ChatBubbles } from '@/components/illustrations/ChatBubbles';
 import { Midwife } from '@/components/illustrations/Midwife';
 import { PregnantWoman } from '@/components/illustrations/PregnantWoman';
 import { SheaBranch } from '@/components/illustrations/SheaBranch';
 import { WelcomeFooter } from '@/components/onboarding/WelcomeFooter';
+import { DeletionNotice } from '@/components/privacy/DeletionNotice';
 import { CountryField } from '@/components/ProfileChoices';
 import { Screen } from '@/components/Screen';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
@@ -24,7 +25,7 @@ const SHORT_WINDOW_HEIGHT = 720;
 export default function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  const { language, country } = useDeviceState();
+  const { language, country, localAccounts } = useDeviceState();
   const update = useAction(useRuntime().device.updateState);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const pictureScale = useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 0.55 : 1;
@@ -35,7 +36,7 @@ export default function WelcomeScreen(): ReactElement {
       header={
         <Header
           title={t('common.appName')}
-          leading={<SheaBranch size={40} />}
+          leading={localAccounts.length > 0 ? <BackButton /> : <SheaBranch size={40} />}
           actions={
             <Button
               variant="outlined"
@@ -55,6 +56,7 @@ export default function WelcomeScreen(): ReactElement {
         />
       }
     >
+      <DeletionNotice />
       <View style={styles.pictures}>
         <ChatBubbles size={76 * pictureScale} />
         <PregnantWoman size={164 * pictureScale} />

@@ -1,31 +1,53 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
-import { CalendarPage } from '@/components/illustrations/CalendarPage';
+import { SharedPhone } from '@/components/illustrations/privacy/SharedPhone';
+import { PinScreen } from '@/components/privacy/PinScreen';
+import { StepHeader } from '@/components/privacy/StepHeader';
 import { Screen } from '@/components/Screen';
 import { StatusView } from '@/components/StatusView';
 import { useAction } from '@/hooks/useAction';
 
 interface GuestRecordsQuestionProps {
-  onAnswer(shouldAdopt: boolean): Promise<void>;
+  needsPin: boolean;
+  onAdopt(guestPin?: string): Promise<void>;
+  onDecline(): Promise<void>;
 }
 
 /** On a shared phone, records entered without an account may belong to someone else. */
-export function GuestRecordsQuestion({ onAnswer }: GuestRecordsQuestionProps): ReactElement {
+export function GuestRecordsQuestion({
+  needsPin,
+  onAdopt,
+  onDecline,
+}: GuestRecordsQuestionProps): ReactElement {
   const { t } = useTranslation();
-  const answer = useAction(onAnswer);
+  const [isEnteringPin, setIsEnteringPin] = useState(false);
+  const answer = useAction((shouldAdopt: boolean) => (shouldAdopt ? onAdopt() : onDecline()));
+
+  if (isEnteringPin) {
+    return (
+      <PinScreen
+        header={
+          <StepHeader title={t('privacy.pin.header')} onBack={() => setIsEnteringPin(false)} />
+        }
+        title={t('privacy.pin.enter')}
+        message={t('onboarding.guestRecords.pinMessage')}
+        onSubmit={onAdopt}
+      />
+    );
+  }
   return (
     <Screen isCentered>
       <StatusView
-        illustration={CalendarPage}
+        illustration={SharedPhone}
         title={t('onboarding.guestRecords.title')}
         message={t('onboarding.guestRecords.message')}
       >
         <Button
           label={t('onboarding.guestRecords.adopt')}
           isDisabled={answer.isPending}
-          onPress={() => answer.run(true)}
+          onPress={() => (needsPin ? setIsEnteringPin(true) : answer.run(true))}
         />
         <Button
           variant="outlined"

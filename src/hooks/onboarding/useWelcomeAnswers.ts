@@ -2,7 +2,8 @@ import { useStore } from 'zustand';
 
 import { useDeviceState } from '@/hooks/useDeviceState';
 import { useRuntime } from '@/providers/RuntimeProvider';
-import { getActiveAccount, type GuestProfile } from '@/stores/sessionStore';
+import type { GuestProfile } from '@/stores/privacy/accountSetup';
+import { getActiveAccount } from '@/stores/sessionStore';
 
 export interface WelcomeAnswers extends GuestProfile {
   consentVersion: number;

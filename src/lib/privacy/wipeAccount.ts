@@ -1,6 +1,7 @@
 import type { Services } from '@/services/Services';
 
 import { deleteEncryptedStorage } from '../storage/encryptedStorage';
+import { getPinSecretName } from './pinStorage';
 
 export function getTokenSecretName(accountId: string): string {
   return `sessionToken.${accountId}`;
@@ -10,5 +11,11 @@ export function getTokenSecretName(accountId: string): string {
 export async function wipeAccount(services: Services, accountId: string): Promise<void> {
   await deleteEncryptedStorage(services, accountId);
   await services.secrets.removeSecret(getTokenSecretName(accountId));
-  await services.files.deleteAccountFiles(accountId);
+  // After the records and the token, so that an interrupted wipe leaves neither unprotected.
+  await services.secrets.removeSecret(getPinSecretName(accountId));
+  await Promise.all([
+    services.files.deleteAccountFiles(accountId),
+    services.exportFiles.deleteFiles(),
+    services.push.cancelAll(),
+  ]);
 }

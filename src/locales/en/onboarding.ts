@@ -65,7 +65,7 @@ export const onboarding: typeof fr.onboarding = {
     required: 'You need an account',
     message:
       'With an account, you can consult a health worker and find your tracking on another phone.',
-    expired: 'Your session has ended. Sign in again: your tracking is still on this phone.',
+    expired: 'Your session has ended. Sign in again: your data is still on this phone.',
     phone: {
       tab: 'Phone',
       label: 'Phone number',
@@ -86,10 +86,47 @@ export const onboarding: typeof fr.onboarding = {
     resendIn: 'You can ask for a new code in {{seconds}} s',
     resent: 'A new code is on its way.',
   },
+  accountPin: {
+    message: 'A 4-digit PIN protects this account. It is not the code from the message.',
+    unknown: 'I do not have this PIN',
+  },
+  reset: {
+    header: 'Start again',
+    title: 'Without the PIN, this account stays locked',
+    message: 'Forgot the PIN, or did the number belong to someone else? You can start afresh.',
+    facts: {
+      loss: {
+        title: 'All of it is lost in 30 days',
+        text: 'The account and what it holds will be deleted. You can then create a new one.',
+      },
+      cancellation: {
+        title: 'The right PIN cancels this',
+        text: 'So does a phone that is still signed in to this account.',
+      },
+      meanwhile: {
+        title: 'In the meantime',
+        text: 'Continue without an account, or with another number or e-mail.',
+      },
+    },
+    confirm: 'Delete in 30 days',
+    scheduled: {
+      title: 'Come back after {{date}}',
+      message: 'The old account will be deleted that day, and you can create your own.',
+    },
+  },
+  accounts: {
+    title: 'Who is using Karité?',
+    message: 'On this phone, each person has a separate space.',
+    name: 'Space {{number}}',
+    add: 'Add my space',
+    open: 'Find my space',
+    openHint: 'If it is already on this phone.',
+  },
   guestRecords: {
-    title: 'Is this tracking yours?',
+    title: 'Is this space yours?',
     message:
-      'Someone tracked on this phone without an account. If you do not add it to your account, it stays here, apart.',
+      'Karité was used without an account on this phone. If you do not add that space to your account, it stays here, apart.',
+    pinMessage: 'The one you chose when you had no account.',
     adopt: 'Yes, add it to my account',
     decline: 'No, keep it apart',
   },

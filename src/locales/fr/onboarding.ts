@@ -67,7 +67,7 @@ export const onboarding = {
     message:
       'Avec un compte, vous consultez un soignant et retrouvez votre suivi sur un autre téléphone.',
     expired:
-      'Votre session est terminée. Reconnectez-vous : votre suivi est toujours sur ce téléphone.',
+      'Votre session est terminée. Reconnectez-vous : vos données sont toujours sur ce téléphone.',
     phone: {
       tab: 'Téléphone',
       label: 'Numéro de téléphone',
@@ -88,10 +88,47 @@ export const onboarding = {
     resendIn: 'Nouveau code possible dans {{seconds}} s',
     resent: 'Un nouveau code est en route.',
   },
+  accountPin: {
+    message: 'Ce compte est protégé par un code à 4 chiffres. Ce n’est pas celui du message.',
+    unknown: 'Je n’ai pas ce code',
+  },
+  reset: {
+    header: 'Recommencer',
+    title: 'Sans le code, ce compte reste fermé',
+    message: 'Code oublié, ou numéro qui était à quelqu’un d’autre ? Vous pouvez repartir de zéro.',
+    facts: {
+      loss: {
+        title: 'Tout sera perdu dans 30 jours',
+        text: 'Le compte et son contenu seront supprimés. Vous pourrez alors en créer un nouveau.',
+      },
+      cancellation: {
+        title: 'Le bon code annule la demande',
+        text: 'Un téléphone encore connecté à ce compte l’annule aussi.',
+      },
+      meanwhile: {
+        title: 'En attendant',
+        text: 'Continuez sans compte, ou avec un autre numéro ou un e-mail.',
+      },
+    },
+    confirm: 'Supprimer dans 30 jours',
+    scheduled: {
+      title: 'Revenez après le {{date}}',
+      message: 'L’ancien compte sera supprimé ce jour-là, et vous pourrez créer le vôtre.',
+    },
+  },
+  accounts: {
+    title: 'Qui utilise Karité ?',
+    message: 'Sur ce téléphone, chaque personne a son espace à part.',
+    name: 'Espace {{number}}',
+    add: 'Ajouter mon espace',
+    open: 'Retrouver mon espace',
+    openHint: 'S’il est déjà sur ce téléphone.',
+  },
   guestRecords: {
-    title: 'Ce suivi est-il le vôtre ?',
+    title: 'Cet espace est-il le vôtre ?',
     message:
-      'Un suivi a été noté sans compte sur ce téléphone. Si vous ne l’ajoutez pas à votre compte, il reste ici, à part.',
+      'Karité a été utilisée sans compte sur ce téléphone. Si vous n’ajoutez pas cet espace à votre compte, il reste ici, à part.',
+    pinMessage: 'Celui que vous avez choisi quand vous n’aviez pas de compte.',
     adopt: 'Oui, l’ajouter à mon compte',
     decline: 'Non, le laisser à part',
   },

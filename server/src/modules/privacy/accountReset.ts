@@ -1,5 +1,5 @@
 // "Start again": whoever holds an identifier but not its account's PIN gets the identifier after a delay.
-import { and, eq, lte, type SQL } from 'drizzle-orm';
+import { eq, lte } from 'drizzle-orm';
 
 import type { Dependencies } from '../../dependencies.ts';
 import { createHttpError } from '../../http/errors.ts';
@@ -14,38 +14,24 @@ import { requestDeletion } from './deletion.ts';
 
 const RESET_DELAY_MS = 30 * DAY_MS;
 
-/** Deletes one account that matches `filter` and whose reset is due. Returns whether there was one. */
-function applyDueReset({ db, clock }: Dependencies, filter?: SQL): Promise<boolean> {
-  const now = clock.now();
-  return db.transaction(async (transaction) => {
-    const [user] = await transaction
-      .select({ id: users.id })
-      .from(users)
-      .where(and(lte(users.deletionScheduledFor, now), filter))
-      .limit(1)
-      .for('no key update');
-    if (user) {
-      await requestDeletion(transaction, user.id, now);
-    }
-    return user !== undefined;
-  });
-}
-
 export async function applyDueResets(dependencies: Dependencies): Promise<void> {
-  let hasMore = true;
-  while (hasMore) {
-    hasMore = await applyDueReset(dependencies);
+  const dueUsers = await dependencies.db
+    .select({ id: users.id })
+    .from(users)
+    .where(lte(users.deletionScheduledFor, dependencies.clock.now()));
+  for (const { id } of dueUsers) {
+    await requestDeletion(dependencies, id);
   }
 }
 
 /** Returns the account that `identifier` opens. A due reset applies first, without waiting for the job. */
 export async function findIdentifierOwner(
   dependencies: Dependencies,
-  identifier: Identifier,
+  { kind, value }: Identifier,
 ): Promise<UserRow | undefined> {
-  const hasIdentifier = eq(users[identifier.kind], identifier.value);
-  const [user] = await dependencies.db.select().from(users).where(hasIdentifier);
-  if (user?.deletionScheduledFor && (await applyDueReset(dependencies, hasIdentifier))) {
+  const [user] = await dependencies.db.select().from(users).where(eq(users[kind], value));
+  if (user?.deletionScheduledFor && user.deletionScheduledFor <= dependencies.clock.now()) {
+    await requestDeletion(dependencies, user.id);
     return undefined;
   }
   return user;

@@ -1,25 +1,27 @@
 import { and, eq, isNull, lte } from 'drizzle-orm';
 
-import type { Queryable } from '../../db/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { addMilliseconds, DAY_MS } from '../../shared/time.ts';
 import { users } from '../account/tables.ts';
 import { revokeSessionsOfDeletedUser } from '../auth/sessions.ts';
+import { cancelBookingsOfUser } from '../booking/cancelBookings.ts';
+import { revokeCard } from '../card/shares.ts';
 
 /** Lets the other party see a cancelled booking, and leaves 23 of the 30 days for backups to expire. */
 export const PURGE_DELAY_MS = 7 * DAY_MS;
 
 /** Closes the account and frees its identifier. `purgeDeletedUsers` removes its rows later. */
-export async function requestDeletion(
-  transaction: Queryable,
-  userId: string,
-  now: Date,
-): Promise<void> {
-  await transaction
-    .update(users)
-    .set({ deletionRequestedAt: now, deletionScheduledFor: null, phone: null, email: null })
-    .where(and(eq(users.id, userId), isNull(users.deletionRequestedAt)));
-  await revokeSessionsOfDeletedUser(transaction, userId);
+export function requestDeletion({ db, clock }: Dependencies, userId: string): Promise<void> {
+  const now = clock.now();
+  return db.transaction(async (transaction) => {
+    await cancelBookingsOfUser(transaction, userId, now);
+    await revokeCard(transaction, userId);
+    await revokeSessionsOfDeletedUser(transaction, userId);
+    await transaction
+      .update(users)
+      .set({ deletionRequestedAt: now, deletionScheduledFor: null, phone: null, email: null })
+      .where(and(eq(users.id, userId), isNull(users.deletionRequestedAt)));
+  });
 }
 
 /** Foreign keys cascade from `users` to every table. One statement per user keeps locks short. */

@@ -29,8 +29,7 @@ export const requestDeletionRoute = defineRoute({
   method: 'post',
   path: '/me/deletion',
   summary: "Close the caller's account at once, and purge its data within 30 days",
-  handle: ({ caller }, { db, clock }) =>
-    db.transaction((transaction) => requestDeletion(transaction, caller.userId, clock.now())),
+  handle: ({ caller }, dependencies) => requestDeletion(dependencies, caller.userId),
 });
 
 export const resetAccountRoute = definePublicRoute({

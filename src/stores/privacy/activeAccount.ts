@@ -1,0 +1,157 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import { createApiClient, type ApiClientOptions } from '@/lib/api/client';
+import type { RequestError } from '@/lib/api/RequestError';
+import { addLocalAccount, removeLocalAccount } from '@/lib/privacy/localAccounts';
+import { getTokenSecretName, wipeAccount } from '@/lib/privacy/wipeAccount';
+import { openEncryptedStorage } from '@/lib/storage/encryptedStorage';
+import { UnreadableKeyError } from '@/lib/storage/errors';
+import type { Services } from '@/services/Services';
+
+import { createAccount, type Account } from '../account';
+import type { ConnectionStore } from '../connectionStore';
+import type { DeviceState, DeviceStore } from '../deviceStore';
+import { STORED_PROFILE } from '../profileStore';
+import type { LockStore } from './lockStore';
+
+export type SessionState =
+  | { status: 'loading' }
+  | { status: 'signedOut'; hasExpired: boolean }
+  | { status: 'active'; account: Account }
+  /** The account's data exists but could not be opened. Nothing was changed. */
+  | { status: 'unreadable'; accountId: string | null };
+
+export function getActiveAccount(state: SessionState): Account | null {
+  return state.status === 'active' ? state.account : null;
+}
+
+export interface SessionDependencies {
+  services: Services;
+  device: DeviceStore;
+  connection: ConnectionStore;
+  lock: LockStore;
+  apiOptions: ApiClientOptions;
+}
+
+interface Activation {
+  id: string;
+  token: string | null;
+  /** True when the user has just entered or chosen the account's PIN. */
+  isPinVerified?: boolean;
+  /** Writes to the account before any screen sees it. */
+  prepareAccount?(account: Account): Promise<void>;
+}
+
+/** The transitions of SessionState. The caller runs them one at a time. */
+interface AccountTransitions {
+  activateAccount(activation: Activation): Promise<void>;
+  /** Closes the account and keeps everything, so that it opens again offline. */
+  suspendAccount(): Promise<void>;
+  /** Returns to Sign-in, and keeps the records and sync queue for the account's next sign-in. */
+  expireAccount(account: Account): Promise<void>;
+  /** Removes the active or unreadable account from this phone. */
+  eraseAccount(): Promise<void>;
+}
+
+const CLEARED_ANSWERS = { ageBand: null, consent: null };
+
+export function createAccountTransitions(
+  store: StoreApi<SessionState>,
+  { services, device, connection, lock, apiOptions }: SessionDependencies,
+  onUnauthorized: (account: Account, error: RequestError) => void,
+): AccountTransitions {
+  async function openAccount({ id, token }: Activation): Promise<Account> {
+    const storage = await openEncryptedStorage(services, id);
+    const api = createApiClient({
+      ...apiOptions,
+      token,
+      onUnauthorized: (error) => onUnauthorized(account, error),
+    });
+    const account = createAccount({ id, token, api, services, connection, storage });
+    return account;
+  }
+
+  function omitLocalAccount(id: string): Partial<DeviceState> {
+    return { localAccounts: removeLocalAccount(device.getState().localAccounts, id) };
+  }
+
+  /** The account's screens unmount with the state change, so the lock is released after it. */
+  function publishInactiveState(state: SessionState): void {
+    store.setState(state, true);
+    lock.detachAccount();
+  }
+
+  /** Signs out even if `removeData` or the write fails: a closed account must not stay on screen. */
+  async function deactivateAccount(
+    patch: Partial<DeviceState>,
+    { hasExpired = false, removeData }: { hasExpired?: boolean; removeData?(): Promise<void> } = {},
+  ): Promise<void> {
+    await getActiveAccount(store.getState())?.close();
+    try {
+      await removeData?.();
+      await device.updateState({ ...patch, activeAccountId: null });
+    } finally {
+      publishInactiveState({ status: 'signedOut', hasExpired });
+    }
+  }
+
+  async function publishAccount(account: Account, isPinVerified: boolean): Promise<void> {
+    const { activeAccountId, localAccounts } = device.getState();
+    const { language, country } = account.getProfile();
+    if (activeAccountId !== account.id) {
+      await device.updateState({
+        activeAccountId: account.id,
+        localAccounts: addLocalAccount(localAccounts, account.id),
+        language,
+        country,
+        ageBand: null,
+      });
+    }
+    await lock.attachAccount(account.id, isPinVerified);
+    store.setState({ status: 'active', account }, true);
+    if (account.token) {
+      account.sync.start();
+    }
+  }
+
+  return {
+    async activateAccount(activation) {
+      const previousAccount = getActiveAccount(store.getState());
+      try {
+        const account = await openAccount(activation);
+        await activation.prepareAccount?.(account);
+        if (account.values.getValue(STORED_PROFILE) && (account.token || account.isGuest)) {
+          await publishAccount(account, activation.isPinVerified ?? false);
+        } else {
+          await deactivateAccount(omitLocalAccount(account.id), { hasExpired: !account.isGuest });
+        }
+      } catch (error) {
+        if (!(error instanceof UnreadableKeyError)) {
+          throw error;
+        }
+        publishInactiveState({ status: 'unreadable', accountId: activation.id });
+      }
+      await previousAccount?.close();
+    },
+    suspendAccount: () => deactivateAccount(CLEARED_ANSWERS),
+    expireAccount: ({ id, getProfile }) =>
+      deactivateAccount(
+        { ...omitLocalAccount(id), ageBand: getProfile().ageBand },
+        {
+          hasExpired: true,
+          removeData: () => services.secrets.removeSecret(getTokenSecretName(id)),
+        },
+      ),
+    eraseAccount() {
+      const state = store.getState();
+      const id = state.status === 'unreadable' ? state.accountId : getActiveAccount(state)?.id;
+      if (!id) {
+        return deactivateAccount(CLEARED_ANSWERS);
+      }
+      return deactivateAccount(
+        { ...omitLocalAccount(id), ...CLEARED_ANSWERS, country: null },
+        { removeData: () => wipeAccount(services, id) },
+      );
+    },
+  };
+}

@@ -1,0 +1,90 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { subscribeToBackgroundTimeout } from '@/lib/privacy/backgroundTimeout';
+import type { PinStorage } from '@/lib/privacy/pinStorage';
+import type { BiometricService } from '@/services/PrivacyServices';
+import type { Services } from '@/services/Services';
+
+export interface LockState {
+  hasPin: boolean;
+  isBiometricUnlockEnabled: boolean;
+  isLocked: boolean;
+}
+
+/** The open account's PIN lock. */
+export interface LockStore extends StoreApi<LockState> {
+  /** Loads an account's settings. An account with a PIN starts locked, unless `isPinVerified`. */
+  attachAccount(accountId: string, isPinVerified: boolean): Promise<void>;
+  detachAccount(): void;
+  lockApp(): void;
+  verifyPin(pin: string): Promise<void>;
+  unlockWithPin(pin: string): Promise<void>;
+  unlockWithBiometrics: BiometricService['authenticate'];
+  /** Changes this phone's copy only. Null removes the PIN. */
+  storePin(pin: string | null): Promise<void>;
+  setBiometricUnlock(isEnabled: boolean): Promise<void>;
+}
+
+const STATE_WITHOUT_PIN: LockState = {
+  hasPin: false,
+  isBiometricUnlockEnabled: false,
+  isLocked: false,
+};
+
+export function createLockStore(services: Services, pins: PinStorage): LockStore {
+  const store = createStore(() => STATE_WITHOUT_PIN);
+  let attachedAccountId: string | undefined;
+
+  function getAccountId(): string {
+    if (!attachedAccountId) {
+      throw new Error('lock has no account, expected attachAccount to be called first');
+    }
+    return attachedAccountId;
+  }
+
+  function lockApp(): void {
+    store.setState(({ hasPin }) => ({ isLocked: hasPin }));
+  }
+
+  subscribeToBackgroundTimeout(services, lockApp);
+
+  return {
+    ...store,
+    lockApp,
+    async attachAccount(accountId, isPinVerified) {
+      const settings = await pins.readSettings(accountId);
+      attachedAccountId = accountId;
+      store.setState(
+        settings ? { ...settings, hasPin: true, isLocked: !isPinVerified } : STATE_WITHOUT_PIN,
+      );
+    },
+    detachAccount() {
+      attachedAccountId = undefined;
+      store.setState(STATE_WITHOUT_PIN);
+    },
+    verifyPin: (pin) => pins.verifyPin(getAccountId(), pin),
+    async unlockWithPin(pin) {
+      await pins.verifyPin(getAccountId(), pin);
+      store.setState({ isLocked: false });
+    },
+    async unlockWithBiometrics(labels) {
+      const isAccepted =
+        store.getState().isBiometricUnlockEnabled &&
+        (await services.biometrics.authenticate(labels));
+      if (isAccepted) {
+        store.setState({ isLocked: false });
+      }
+      return isAccepted;
+    },
+    async storePin(pin) {
+      await pins.writePin(getAccountId(), pin);
+      store.setState(
+        pin === null ? STATE_WITHOUT_PIN : { hasPin: true, isBiometricUnlockEnabled: false },
+      );
+    },
+    async setBiometricUnlock(isBiometricUnlockEnabled) {
+      await pins.writeSettings(getAccountId(), { isBiometricUnlockEnabled });
+      store.setState({ isBiometricUnlockEnabled });
+    },
+  };
+}
