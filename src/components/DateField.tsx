@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
+import { useIsConcealed } from '@/hooks/privacy/useLock';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useToday } from '@/hooks/useNow';
 import { getLocalDate, getLocalInstant, getLocalTime, type CalendarDate } from '@/lib/dates';
@@ -32,6 +33,8 @@ function PickerField({
   const { DateTimePicker } = useServices();
   const fieldStyles = useFieldStyles();
   const [isOpen, setIsOpen] = useState(false);
+  // A native picker is drawn above the lock screen.
+  const isConcealed = useIsConcealed();
   const text = valueText ?? t(`common.choose.${mode}`);
 
   return (
@@ -51,7 +54,7 @@ function PickerField({
         </AppText>
         <Icon name="chevron-down" size={20} color="textSecondary" />
       </Touchable>
-      {isOpen && (
+      {isOpen && !isConcealed && (
         <DateTimePicker
           mode={mode}
           value={initialSelection}
