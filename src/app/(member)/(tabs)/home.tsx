@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BookingAlerts } from '@/components/booking/BookingAlerts';
 import { NextBookingCard } from '@/components/booking/NextBookingCard';
 import { DailyCareCards } from '@/components/contraception/DailyCareCards';
 import { ShortcutCards, ShortcutTiles } from '@/components/home/Shortcuts';
@@ -33,6 +34,7 @@ export default function HomeScreen(): ReactElement {
     >
       <DangerAlertBanner />
       <DeviceNotices />
+      <BookingAlerts />
       <DueReminders />
       {isTrackingEnabled && <TrackingCards />}
       <DailyCareCards />
