@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { usePendingThreadDeletion } from '@/hooks/assistant/usePendingThreadDeletion';
 import { useBookingUpdates } from '@/hooks/booking/useBookingUpdates';
 import { usePendingMessageDelivery } from '@/hooks/consultation/usePendingMessageDelivery';
 import { useReminderScheduling } from '@/hooks/reminders/useReminderScheduling';
@@ -16,6 +17,7 @@ function MemberEffects(): null {
   useDeviceLocaleUpdates();
   useReminderScheduling();
   useBookingUpdates();
+  usePendingThreadDeletion();
   usePendingMessageDelivery();
   return null;
 }
