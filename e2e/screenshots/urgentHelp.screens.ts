@@ -30,6 +30,9 @@ test('urgent help: danger signs', async ({ device, captureScreen }) => {
     await device.launchApp(`/danger-signs?group=${group}`);
     await captureScreen(`urgent-signs-${group}`, lastNotice);
   }
+  await device.launchApp('/danger-signs?group=pregnancy');
+  await lastNotice.scrollIntoViewIfNeeded();
+  await captureScreen('urgent-signs-pregnancy-end', lastNotice);
 });
 
 test('urgent help: alert', async ({ device, captureScreen }) => {
@@ -42,6 +45,15 @@ test('urgent help: alert', async ({ device, captureScreen }) => {
   await captureScreen('urgent-advice-speaking', device.getControl(t('urgentHelp.speech.stop')));
   await device.launchApp();
   await captureScreen('urgent-alert-home', device.getControl(t('urgentHelp.alert.dismiss')));
+
+  await device.page.evaluate(() => {
+    window.preview.services.system.openDialer = () => Promise.reject(new Error('no dialer'));
+  });
+  await device.tapControl(/180/);
+  await captureScreen(
+    'urgent-dialer-failed',
+    device.getText(t('urgentHelp.numbers.dialerFailed', { phoneNumber: '180' })),
+  );
 });
 
 test('urgent help: after sex', async ({ device, captureScreen }) => {

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
 import type { IllustrationComponent } from '@/components/illustrations/Canvas';
 import {
   LossPortrait,
@@ -36,6 +37,9 @@ export function DangerSignGroupTiles({ onSelect }: DangerSignGroupTilesProps): R
           <Touchable key={group} onPress={() => onSelect(group)} style={styles.tile}>
             <Card style={styles.card}>
               <Illustration size={88} />
+              <View style={styles.badge}>
+                <Icon name="alert-triangle" size={18} color="danger" />
+              </View>
               <AppText variant="label" isCentered>
                 {t(`urgentHelp.groups.${group}.title`)}
               </AppText>
@@ -49,6 +53,7 @@ export function DangerSignGroupTiles({ onSelect }: DangerSignGroupTilesProps): R
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  badge: { position: 'absolute', top: 10, right: 10 },
   tile: { flexGrow: 1, flexBasis: '40%' },
   card: { flexGrow: 1, alignItems: 'center', padding: SPACING.md, gap: SPACING.sm },
 });

@@ -1,4 +1,4 @@
-import type { EmergencyNumber } from '@shared/emergencyNumbers';
+import type { EmergencyNumber, EmergencyService } from '@shared/emergencyNumbers';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,11 +6,27 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { FieldError } from '@/components/FormField';
 import { Icon } from '@/components/Icon';
+import type { IllustrationComponent } from '@/components/illustrations/Canvas';
+import {
+  Ambulance,
+  Child,
+  PoliceOfficer,
+  RescueVan,
+  StopGesture,
+} from '@/components/illustrations/urgentHelp/emergencyServices';
 import { Touchable } from '@/components/Touchable';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
 import { useAction } from '@/hooks/useAction';
 import { useServices } from '@/providers/RuntimeProvider';
 import { createStylesHook } from '@/providers/ThemeProvider';
+
+const ILLUSTRATION_BY_SERVICE: Record<EmergencyService, IllustrationComponent> = {
+  rescue: RescueVan,
+  samu: Ambulance,
+  police: PoliceOfficer,
+  violence: StopGesture,
+  child: Child,
+};
 
 /** Opens the dialer with the number filled in. */
 export function EmergencyNumberRow({ service, phoneNumber, note }: EmergencyNumber): ReactElement {
@@ -18,6 +34,7 @@ export function EmergencyNumberRow({ service, phoneNumber, note }: EmergencyNumb
   const styles = useStyles();
   const { system } = useServices();
   const dialAction = useAction(() => system.openDialer(phoneNumber), { errorDisplay: 'inline' });
+  const Illustration = ILLUSTRATION_BY_SERVICE[service];
   const name = t(`urgentHelp.numbers.services.${service}`);
   const noteText = note ? t(`urgentHelp.numbers.notes.${note}`) : '';
 
@@ -29,6 +46,7 @@ export function EmergencyNumberRow({ service, phoneNumber, note }: EmergencyNumb
         style={styles.row}
       >
         <View style={styles.summary}>
+          <Illustration size={TOUCH_TARGET_SIZE} />
           <View style={styles.texts}>
             <AppText variant="label">{name}</AppText>
             <AppText variant="code" color="danger">
@@ -50,15 +68,14 @@ export function EmergencyNumberRow({ service, phoneNumber, note }: EmergencyNumb
 
 const useStyles = createStylesHook((colors) => ({
   row: {
-    paddingHorizontal: SPACING.md,
-    paddingVertical: 10,
+    padding: SPACING.sm,
     gap: SPACING.xs,
     borderRadius: RADIUS.button,
     borderWidth: 1,
     borderColor: colors.dangerOutline,
     backgroundColor: colors.surface,
   },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   texts: { flex: 1 },
   callIcon: {
     width: TOUCH_TARGET_SIZE,

@@ -25,7 +25,7 @@ export function EmergencyNumbers({ purposes }: EmergencyNumbersProps): ReactElem
   const isCountryProvisional = consent === null && activeAccountId === null;
 
   function selectCountry(selectedCountry: Country): void {
-    // In memory only: the choice leaves no trace on the phone, and works when storage is full.
+    // Not `updateState`: help after sex stores nothing, and a full storage must not hide the numbers.
     device.setState({ country: selectedCountry });
     setIsChangingCountry(false);
   }

@@ -24,7 +24,7 @@ export function HelpScreen({ title, spokenText, onBack, children }: HelpScreenPr
           leading={<IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} />}
         />
       }
-      footer={<ListenButton text={spokenText} variant="filled" />}
+      footer={<ListenButton text={spokenText} />}
     >
       {children}
     </Screen>

@@ -17,7 +17,7 @@ interface SpeechControls {
  */
 export function useSpeech(text: string): SpeechControls {
   const { t } = useTranslation();
-  const { speech, lifecycle, system } = useServices();
+  const { speech, audio, lifecycle, system } = useServices();
   const { language } = useDeviceState();
   const showError = useShowError();
   // Undefined outside a navigator, where useFocusEffect would throw.
@@ -26,6 +26,7 @@ export function useSpeech(text: string): SpeechControls {
   const ownsUtterance = useRef(false);
 
   const speakAction = useAction(async () => {
+    audio.pause();
     ownsUtterance.current = true;
     await speech
       .speak(text, language)

@@ -46,7 +46,7 @@ export const unprotectedSex: typeof fr.unprotectedSex = {
         'At the health centre, ask for emergency HIV medicine (PEP). The sooner it starts, the better it protects: within 24 hours is best.',
       expiredMessage:
         'The emergency medicine is no longer started. This does not mean that you have HIV: only a test can tell, and HIV can be treated.',
-      timeLimit: 'No later than 72 hours (3 days) after sex',
+      timeLimit: 'No later than 72 hours (3 days) after sex',
     },
     emergencyContraception: {
       title: 'Prevent pregnancy',
@@ -54,7 +54,7 @@ export const unprotectedSex: typeof fr.unprotectedSex = {
         'Ask for emergency contraception (the “morning-after pill”) at a pharmacy or health centre. The sooner it is taken, the better it works. It is not an abortion.',
       expiredMessage:
         'This does not mean that you are pregnant. A midwife can go over it with you and answer your questions.',
-      timeLimit: 'No later than 120 hours (5 days) after sex',
+      timeLimit: 'No later than 120 hours (5 days) after sex',
     },
   },
   testing: {

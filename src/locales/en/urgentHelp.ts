@@ -21,7 +21,7 @@ export const urgentHelp: typeof fr.urgentHelp = {
   },
   numbers: {
     chooseCountry: 'To call, choose your country',
-    changeCountry: '{{country}} · change country',
+    changeCountry: '{{country}} · change',
     call: 'Call {{phoneNumber}}, {{name}}. {{note}}',
     dialerFailed: 'The call did not start. Dial {{phoneNumber}} on a phone.',
     services: {

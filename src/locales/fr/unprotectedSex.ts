@@ -33,7 +33,7 @@ export const unprotectedSex = {
   },
   availability: {
     available: 'Encore possible',
-    expiring: 'Possible, mais faites vite',
+    expiring: 'Possible, faites vite',
     unknown: 'Peut-être encore possible',
     expired: 'Le délai est passé',
   },
@@ -41,10 +41,10 @@ export const unprotectedSex = {
     hivProphylaxis: {
       title: 'Éviter le VIH',
       message:
-        'Au centre de santé, demandez le traitement d’urgence contre le VIH (PPE). Plus il commence tôt, mieux il protège : l’idéal est dans les 24 heures.',
+        'Au centre de santé, demandez le traitement d’urgence contre le VIH (PPE). Plus il commence tôt, mieux il protège : l’idéal est dans les 24 heures.',
       expiredMessage:
         'Le traitement d’urgence ne se commence plus. Cela ne veut pas dire que vous avez le VIH : seul un test le dit, et il existe un traitement.',
-      timeLimit: 'Au plus tard 72 heures (3 jours) après le rapport',
+      timeLimit: 'Au plus tard 72 heures (3 jours) après le rapport',
     },
     emergencyContraception: {
       title: 'Éviter une grossesse',
@@ -52,7 +52,7 @@ export const unprotectedSex = {
         'Demandez la contraception d’urgence (« pilule du lendemain ») à la pharmacie ou au centre de santé. Plus tôt elle est prise, mieux elle marche. Ce n’est pas un avortement.',
       expiredMessage:
         'Cela ne veut pas dire que vous êtes enceinte. Une sage-femme peut faire le point avec vous et répondre à vos questions.',
-      timeLimit: 'Au plus tard 120 heures (5 jours) après le rapport',
+      timeLimit: 'Au plus tard 120 heures (5 jours) après le rapport',
     },
   },
   testing: {

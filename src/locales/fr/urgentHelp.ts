@@ -19,7 +19,7 @@ export const urgentHelp = {
   },
   numbers: {
     chooseCountry: 'Pour appeler, choisissez votre pays',
-    changeCountry: '{{country}} · changer de pays',
+    changeCountry: '{{country}} · changer',
     call: 'Appeler le {{phoneNumber}}, {{name}}. {{note}}',
     dialerFailed: 'L’appel n’a pas démarré. Composez le {{phoneNumber}} sur un téléphone.',
     services: {

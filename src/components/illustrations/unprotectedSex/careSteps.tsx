@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Circle, Ellipse, Path, Rect } from 'react-native-svg';
 
 import type { IllustrationProps } from '@/components/illustrations/Canvas';
-import { Hand } from '@/components/illustrations/urgentHelp/parts/Arm';
+import { Arm, Hand } from '@/components/illustrations/urgentHelp/parts/Arm';
 import { ADULT_EXPRESSIONS } from '@/components/illustrations/urgentHelp/parts/expressions';
 import { Face } from '@/components/illustrations/urgentHelp/parts/Face';
 import { PALETTE } from '@/components/illustrations/urgentHelp/parts/palette';
@@ -30,13 +30,12 @@ export function HivProphylaxis({ size }: IllustrationProps): ReactElement {
 export function EmergencyContraception({ size }: IllustrationProps): ReactElement {
   return (
     <Scene size={size} tint={PALETTE.roseTint}>
-      <Stroke d="M70 54h30l-4 42H74z" color={PALETTE.white} fill={PALETTE.white} width={4} />
-      <Path d="M72 66q7-3 13 0t13 0l-3 29H75z" fill={PALETTE.sky} />
-      <Group x={42} y={70} angle={-10}>
-        <Rect x="-23" y="-27" width="46" height="54" rx="9" fill={PALETTE.plum} />
-        <Circle r="16" fill={PALETTE.rose} />
-        <Circle r="12" fill={PALETTE.white} />
-        <Stroke d="M-7 7 7-7" color={PALETTE.roseTint} />
+      <Stroke d="M76 56h28l-4 38H80z" color={PALETTE.white} fill={PALETTE.white} width={4} />
+      <Path d="M78 67q6-3 12 0t12 0l-3 26H81z" fill={PALETTE.sky} />
+      <Group x={40} y={92} angle={4} scale={2.5}>
+        <Arm elbow={[0, 16]} wrist={[0, 0]} />
+        <Circle cy="-6" r="4.4" fill={PALETTE.white} />
+        <Stroke d="M-2.4-3.6 2.4-8.4" color={PALETTE.rose} width={0.7} />
       </Group>
       <Clock x={72} y={29} scale={1.2} />
     </Scene>

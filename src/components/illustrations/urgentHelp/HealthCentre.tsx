@@ -30,7 +30,7 @@ export function HealthCentre({ size }: IllustrationProps): ReactElement {
         fill={PALETTE.teal}
       />
       <Stroke d="M35.5 63v13M84.5 63v13" color={PALETTE.white} width={1.5} />
-      <CrossBadge x={60} y={34} scale={1.55} color={PALETTE.red} />
+      <CrossBadge x={60} y={34} scale={1.55} />
       <Stroke d="M60 114V97m-7 7 7-7 7 7" color={PALETTE.red} width={4} />
     </Scene>
   );

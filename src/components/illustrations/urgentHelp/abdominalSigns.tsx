@@ -116,9 +116,9 @@ export function PelvicPain({ size }: IllustrationProps): ReactElement {
   return (
     <Scene size={size} tint={PALETTE.sandTint}>
       <StandingWoman x={60} y={35} scale={0.76} headAngle={10} expression="pained">
-        <PainSpot y={84} scale={1.35} />
-        <Arm shoulder={[-22, 39]} elbow={[-34, 62]} wrist={[-22, 78]} isMirrored />
-        <Arm shoulder={[22, 39]} elbow={[34, 62]} wrist={[22, 78]} />
+        <PainSpot y={78} scale={1.35} />
+        <Arm shoulder={[-22, 39]} elbow={[-35, 66]} wrist={[-26, 84]} wristAngle={-25} isMirrored />
+        <Arm shoulder={[22, 39]} elbow={[35, 66]} wrist={[26, 84]} wristAngle={25} />
       </StandingWoman>
       <PainBolt x={91} y={90} angle={35} />
       <PainBolt x={29} y={90} angle={-35} isMirrored />

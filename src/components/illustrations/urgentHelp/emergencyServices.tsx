@@ -21,7 +21,7 @@ function Van({ color, stripeColor }: { color: string; stripeColor: string }): Re
       <Stroke d="M18 42h64l12 19 10 4v19H18z" color={color} fill={color} width={7} />
       <Path d="M14.5 72h93v6h-93z" fill={stripeColor} />
       <Stroke d="M70 47h10l9 14H70z" color={PALETTE.sky} fill={PALETTE.sky} />
-      <CrossBadge x={41} y={56} color={PALETTE.red} />
+      <CrossBadge x={41} y={56} />
       <Stroke d={wheels} color={PALETTE.ink} width={20} />
       <Stroke d={wheels} color={PALETTE.white} width={8} />
     </>

@@ -30,7 +30,7 @@ export function NewbornNotFeeding({ size }: IllustrationProps): ReactElement {
 export function NewbornConvulsions({ size }: IllustrationProps): ReactElement {
   return (
     <Scene size={size} tint={PALETTE.plumTint}>
-      <Baby x={58} y={36} angle={-4} headAngle={-16} pose="stiff" expression="unresponsive" />
+      <Baby x={58} y={36} angle={-4} headAngle={-16} pose="stiff" expression="convulsing" />
       <Tremor x={24} y={34} angle={-55} color={PALETTE.red} />
       <Tremor x={94} y={31} angle={50} color={PALETTE.red} />
       <Tremor x={24} y={81} angle={-105} scale={1.15} color={PALETTE.red} />

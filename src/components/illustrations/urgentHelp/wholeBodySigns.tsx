@@ -32,12 +32,12 @@ export function Fainting({ size }: IllustrationProps): ReactElement {
       <Path d="M0 98h120v22H0z" fill={PALETTE.straw} />
       <StandingWoman x={35} y={46} angle={-42} scale={0.5} headAngle={-18} expression="exhausted">
         <Arm shoulder={[-22, 39]} elbow={[-36, 60]} wrist={[-44, 76]} wristAngle={15} />
-        <Arm shoulder={[22, 39]} elbow={[40, 14]} wrist={[16, -10]} wristAngle={-25} />
+        <Arm shoulder={[22, 39]} elbow={[46, 50]} wrist={[66, 46]} wristAngle={50} />
       </StandingWoman>
       <Star x={29} y={22} angle={-15} scale={0.8} />
       <Star x={45} y={15} angle={15} scale={1.1} />
       <Star x={61} y={21} scale={0.8} />
-      <Stroke d="M72 42q14 6 20 20M82 36q13 7 19 21" color={PALETTE.plum} width={2.4} />
+      <Stroke d="M84 52q9 5 13 15M93 46q9 6 13 16" color={PALETTE.plum} width={2.4} />
       <Stroke d="M24 66q-5 10-2 22m-6-6 6 7 5-8" color={PALETTE.red} width={3.4} />
     </Scene>
   );
@@ -48,10 +48,10 @@ export function FeverWithWeakness({ size }: IllustrationProps): ReactElement {
     <Scene size={size} tint={PALETTE.roseTint}>
       <Path d="M0 94h120v26H0z" fill={PALETTE.straw} />
       <Rect x="6" y="76" width="52" height="21" rx="10" fill={PALETTE.white} />
-      <WomanHead x={40} y={70} angle={-42} scale={0.85} expression="weak" complexion="feverish" />
+      <WomanHead x={37} y={67} angle={-42} scale={0.85} expression="weak" complexion="feverish" />
       <Path d="M48 98c-2-12 4-26 16-28 14-2 20 5 32 3s22 2 28 8v17z" fill={PALETTE.teal} />
       <WaxPrint flowers="M66 79h.1M88 82h.1M108 82h.1" seeds="M56 91h.1M77 78h.1M99 89h.1" />
-      <Arm shoulder={[62, 88]} elbow={[80, 92]} wrist={[91, 85]} wristAngle={20} isMirrored />
+      <Stroke d="M48 96c-1-11 4-22 14-25" color={PALETTE.leaf} width={6} />
       <Drop x={56} y={58} scale={0.4} color={PALETTE.water} />
       <Waves x={44} y={29} scale={1.1} color={PALETTE.red} />
       <Thermometer x={82} y={57} angle={14} scale={0.92} />

@@ -15,13 +15,10 @@ const SQUEEZED_EYES = 'M-12.5 0q4 .5 7.5 2.5-4-.3-7 1.5M12.5 0Q8.5.5 5 2.5q4-.3 
 const UPPER_LIDS = 'M-13.3 2.5Q-8-3.5-4 1.5M13.3 2.5Q8-3.5 4 1.5';
 const FROWN = 'M-4.5 15q4.5-3.5 9 0';
 const PARTED_LIPS = 'M-4.5 16c0-7 9-7 9 0 0 2.5-9 2.5-9 0z';
-const GRIMACE = {
-  openMouth: 'M-7 16c0-7 14-7 14 0q0 1.6-2.500 1.200-4.500-.9-9 0Q-7 17.600-7 16z',
-  teeth: 'M-5.500 14c2-3.300 9-3.300 11 0z',
-};
+const GRIMACE = 'M-7 17c1-8 13-8 14 0-4-2.5-10-2.5-14 0z';
 const OPEN_EYES = {
-  eyeWhites: 'M-12.500 2Q-8-3-4 1.500q-4 4.800-8.500.5zM12.500 2Q8-3 4 1.500q4 4.800 8.500.5z',
-  pupils: 'M-8 1.500h.1M8 1.500h.1',
+  eyeWhites: 'M-12.5 2Q-8-3-4 1.5q-4 4.8-8.5.5zM12.5 2Q8-3 4 1.5q4 4.8 8.5.5z',
+  pupils: 'M-8 1.5h.1M8 1.5h.1',
 };
 
 export const ADULT_EXPRESSIONS = {
@@ -29,37 +26,44 @@ export const ADULT_EXPRESSIONS = {
   solemn: { lines: `${WORRIED_BROWS}${CLOSED_EYES}M-4 14q4 1 8 0` },
   attentive: { lines: `${RELAXED_BROWS}M-5 13q5 4 10 0`, pupils: OPEN_EYES.pupils },
   worried: { lines: WORRIED_BROWS + UPPER_LIDS + FROWN, ...OPEN_EYES },
-  pained: { lines: WORRIED_BROWS + SQUEEZED_EYES, ...GRIMACE },
+  pained: { lines: WORRIED_BROWS + SQUEEZED_EYES + GRIMACE, openMouth: GRIMACE },
   weak: {
-    lines: `${WORRIED_BROWS}${FROWN}M-13 2.500l9-1.500M13 2.500 4 1`,
-    eyeWhites:
-      'M-12.500 2.500-4 1c0 4.500-7 5-8.500 1.500zM12.500 2.500 4 1c0 4.500 7 5 8.500 1.500z',
-    pupils: 'M-8 2.900h.1M8 2.900h.1',
+    lines: `${WORRIED_BROWS}${FROWN}M-13 2.5l9-1.5M13 2.5 4 1`,
+    eyeWhites: 'M-12.5 2.5-4 1c0 4.5-7 5-8.5 1.5zM12.5 2.5 4 1c0 4.5 7 5 8.5 1.5z',
+    pupils: 'M-8 2.9h.1M8 2.9h.1',
   },
   exhausted: { lines: WORRIED_BROWS + CLOSED_EYES, openMouth: PARTED_LIPS },
   gasping: { lines: WORRIED_BROWS + UPPER_LIDS, openMouth: PARTED_LIPS, ...OPEN_EYES },
   disgusted: { lines: WORRIED_BROWS + SQUEEZED_EYES + FROWN },
 } satisfies Record<string, Features>;
 
-const BABY_BROWS = 'M-12-4.500q3-.3 5-2.500M12-4.500q-3-.3-5-2.500';
-const BABY_CLOSED_EYES = 'M-13 2q3.500 3.500 7 0M13 2q-3.500 3.500-7 0';
-const BABY_SQUEEZED_EYES = 'M-13 0l6 2.500-6 2M13 0 7 2.500l6 2';
-const BABY_POUT = 'M-3 13.500q3-3 6 0';
-const BABY_OPEN_MOUTH = 'M-3 13.500a3 3.200 0 1 1 6 0 3 3 0 1 1-6 0z';
-const BABY_PUPILS = 'M-9.500 2.500h.1M9.500 2.500h.1';
+const BABY_BROWS = 'M-12-4.5q3-.3 5-2.5M12-4.5q-3-.3-5-2.5';
+const BABY_CLOSED_EYES = 'M-13 2q3.5 3.5 7 0M13 2q-3.5 3.5-7 0';
+const BABY_SQUEEZED_EYES = 'M-13 0l6 2.5-6 2M13 0 7 2.5l6 2';
+const BABY_POUT = 'M-3 13.5q3-3 6 0';
+const BABY_OPEN_MOUTH = 'M-3 13.5a3 3.2 0 1 1 6 0 3 3 0 1 1-6 0z';
+const BABY_UPPER_LIDS = 'M-14.5 3q5-6.5 10 0M14.5 3q-5-6.5-10 0';
+const BABY_EYE_WHITES = 'M-14.5 3q5-6.5 10 0-5 7.5-10 0zM14.5 3q-5-6.5-10 0 5 7.5 10 0z';
+const BABY_PUPILS = 'M-9.5 2.5h.1M9.5 2.5h.1';
 
 export const BABY_EXPRESSIONS = {
   calm: { lines: `${BABY_CLOSED_EYES}M-3 12q3 3 6 0` },
   crying: {
     lines: BABY_BROWS + BABY_SQUEEZED_EYES,
-    openMouth: 'M-5 15c0-7 10-7 10 0 0 2.500-10 2.500-10 0z',
+    openMouth: 'M-5 15c0-7 10-7 10 0 0 2.5-10 2.5-10 0z',
   },
   refusing: { lines: BABY_BROWS + BABY_SQUEEZED_EYES + BABY_POUT },
   unresponsive: { lines: BABY_BROWS + BABY_CLOSED_EYES, openMouth: BABY_OPEN_MOUTH },
   gasping: { lines: BABY_BROWS, pupils: BABY_PUPILS, openMouth: BABY_OPEN_MOUTH },
   awake: {
-    lines: `${BABY_BROWS}${BABY_POUT}M-14.500 3q5-6.500 10 0M14.500 3q-5-6.500-10 0`,
-    eyeWhites: 'M-14.500 3q5-6.500 10 0-5 5.500-10 0zM14.500 3q-5-6.500-10 0 5 5.500 10 0z',
+    lines: BABY_BROWS + BABY_POUT + BABY_UPPER_LIDS,
+    eyeWhites: BABY_EYE_WHITES,
     pupils: BABY_PUPILS,
+  },
+  convulsing: {
+    lines: BABY_BROWS + BABY_UPPER_LIDS,
+    eyeWhites: BABY_EYE_WHITES,
+    pupils: 'M-8 1.4h.1M11 1.4h.1',
+    openMouth: BABY_OPEN_MOUTH,
   },
 } satisfies Record<string, Features>;

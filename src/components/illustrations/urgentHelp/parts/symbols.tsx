@@ -162,10 +162,10 @@ export function QuestionBadge(placement: Placement): ReactElement {
   );
 }
 
-export function CrossBadge({ color, ...placement }: ColoredPlacement): ReactElement {
+export function CrossBadge(placement: Placement): ReactElement {
   return (
     <Group {...placement}>
-      <Circle r="12" fill={color} stroke={PALETTE.white} strokeWidth="2" />
+      <Circle r="12" fill={PALETTE.red} stroke={PALETTE.white} strokeWidth="2" />
       <Path d="M-2.5-7.5h5v5h5v5h-5v5h-5v-5h-5v-5h5z" fill={PALETTE.white} />
     </Group>
   );
