@@ -11,7 +11,7 @@ export const consultation: typeof fr.consultation = {
     away: 'Offline',
     awaited: 'Not here yet',
     connecting: 'Connecting…',
-    ended: 'Consultation ended',
+    ended: 'Conversation closed',
   },
   connection: {
     offline: 'You are offline. Your messages will go when the network is back.',
@@ -19,16 +19,22 @@ export const consultation: typeof fr.consultation = {
     outdated: 'You are offline. Some messages may be missing.',
   },
   welcome: {
-    waiting: {
-      title: 'You are in the right place',
-      member: '{{name}} is not here yet. You can already write.',
-      proTitle: 'Waiting for the person',
-      pro: 'If they have not come by {{time}}, the appointment is marked as missed.',
+    member: {
+      waiting: {
+        title: 'You are in the right place',
+        message: '{{name}} is not here yet. You can already write.',
+      },
+      started: { title: 'Take your time', message: 'You can ask all your questions.' },
     },
-    started: {
-      title: 'Take your time',
-      member: 'You can ask all your questions.',
-      proTitle: 'The person has arrived',
+    pro: {
+      waiting: {
+        title: 'Waiting for the person',
+        message: 'If they have not come by {{time}}, the appointment is marked as missed.',
+      },
+      started: {
+        title: 'The person has arrived',
+        message: 'This conversation stays between the two of you.',
+      },
     },
     slot: 'From {{start}} to {{end}}',
   },
@@ -44,19 +50,9 @@ export const consultation: typeof fr.consultation = {
     },
   },
   ended: {
-    done: {
-      title: 'Consultation ended',
-      message: 'You can read this conversation again at any time.',
-    },
-    noShow: {
-      title: 'Missed appointment',
-      message: 'The conversation closed 15 minutes after the planned time.',
-    },
-    proAbsent: {
-      title: 'The consultation did not take place',
-      message: '{{name}} could not connect in time.',
-    },
-    cancelled: { title: 'Appointment cancelled', message: 'This conversation is closed.' },
+    title: 'Consultation ended',
+    message: 'You can read this conversation again at any time.',
+    missedTitle: 'The consultation did not take place',
     rebook: 'Book again',
   },
   end: {
@@ -68,14 +64,13 @@ export const consultation: typeof fr.consultation = {
   note: {
     open: 'Note',
     title: 'Visit note',
-    from: 'Note from {{name}}',
+    none: 'No note has been shared.',
     label: 'Your advice',
     placeholder: 'What to remember, what to do, when to come back…',
     privateHint: 'This draft is private. You will share it after the consultation.',
     shareHint:
       'The person sees this note as soon as you share it. You can change it until {{time}}.',
     saved: 'Draft saved',
-    length: '{{length}} / {{maxLength}}',
     share: 'Share the note',
     backToChat: 'Back to the conversation',
     write: 'Write the note',
@@ -98,16 +93,20 @@ export const consultation: typeof fr.consultation = {
     answer: 'Answer',
     choice: {
       title: 'How do you want to talk?',
-      hint: 'Find a place where no one can hear you. You can always write instead.',
+      speaker: {
+        title: 'Speaker',
+        enabled: 'People around you can hear the call.',
+        disabled: 'More private: at your ear or with earphones.',
+      },
       video: { title: 'With video', cost: 'About 5 MB a minute' },
       audio: { title: 'Voice only', cost: 'About 1 MB a minute' },
     },
     status: {
       waiting: 'Waiting for an answer…',
       connecting: 'Connecting the call…',
-      audio: 'Audio call in progress',
-      peerAudioOnly: '{{name}} chose voice only',
-      peerCameraOff: 'Their camera is off',
+      connected: 'Audio call in progress',
+      peerAudioOnly: 'Video starts if {{name}} turns it on too',
+      peerCameraOff: '{{name}} turned the camera off',
       peerMuted: 'Their microphone is off',
       peerOffersVideo: '{{name}} offers video',
     },
@@ -123,8 +122,10 @@ export const consultation: typeof fr.consultation = {
       hangUp: 'Hang up',
     },
     notice: {
-      format: '{{cause}}: {{outcome}}',
-      outcomes: { audio: 'carrying on without video', chat: 'carrying on in writing' },
+      outcomes: {
+        audio: '{{cause}}: carrying on without video',
+        chat: '{{cause}}: carrying on in writing',
+      },
       local: {
         hang_up: 'Call ended',
         weak_network: 'Weak network',

@@ -9,7 +9,7 @@ export const consultation = {
     away: 'Hors ligne',
     awaited: 'Pas encore là',
     connecting: 'Connexion…',
-    ended: 'Consultation terminée',
+    ended: 'Conversation fermée',
   },
   connection: {
     offline: 'Vous êtes hors ligne. Vos messages partiront au retour du réseau.',
@@ -17,16 +17,19 @@ export const consultation = {
     outdated: 'Vous êtes hors ligne. Il peut manquer des messages.',
   },
   welcome: {
-    waiting: {
-      title: 'Vous êtes au bon endroit',
-      member: '{{name}} n’est pas encore là. Vous pouvez déjà lui écrire.',
-      proTitle: 'En attente de la personne',
-      pro: 'Sans elle à {{time}}, le rendez-vous sera noté comme manqué.',
+    member: {
+      waiting: {
+        title: 'Vous êtes au bon endroit',
+        message: '{{name}} n’est pas encore là. Vous pouvez déjà lui écrire.',
+      },
+      started: { title: 'Prenez votre temps', message: 'Vous pouvez poser toutes vos questions.' },
     },
-    started: {
-      title: 'Prenez votre temps',
-      member: 'Vous pouvez poser toutes vos questions.',
-      proTitle: 'La personne est arrivée',
+    pro: {
+      waiting: {
+        title: 'En attente de la personne',
+        message: 'Si elle n’est pas là à {{time}}, le rendez-vous sera noté comme manqué.',
+      },
+      started: { title: 'La personne est arrivée', message: 'Cet échange reste entre vous deux.' },
     },
     slot: 'De {{start}} à {{end}}',
   },
@@ -42,19 +45,9 @@ export const consultation = {
     },
   },
   ended: {
-    done: {
-      title: 'Consultation terminée',
-      message: 'Vous pouvez relire cet échange à tout moment.',
-    },
-    noShow: {
-      title: 'Rendez-vous manqué',
-      message: 'La conversation s’est fermée 15 minutes après l’heure prévue.',
-    },
-    proAbsent: {
-      title: 'La consultation n’a pas eu lieu',
-      message: '{{name}} n’a pas pu se connecter à temps.',
-    },
-    cancelled: { title: 'Rendez-vous annulé', message: 'Cette conversation est fermée.' },
+    title: 'Consultation terminée',
+    message: 'Vous pouvez relire cet échange à tout moment.',
+    missedTitle: 'La consultation n’a pas eu lieu',
     rebook: 'Reprendre rendez-vous',
   },
   end: {
@@ -67,14 +60,13 @@ export const consultation = {
   note: {
     open: 'Note',
     title: 'Note de visite',
-    from: 'Note de {{name}}',
+    none: 'Aucune note partagée.',
     label: 'Vos conseils',
     placeholder: 'Ce qu’il faut retenir, quoi faire, quand revenir…',
     privateHint: 'Ce brouillon est privé. Vous le partagerez après la consultation.',
     shareHint:
       'La personne verra cette note dès que vous la partagez. Modifiable jusqu’à {{time}}.',
     saved: 'Brouillon enregistré',
-    length: '{{length}} / {{maxLength}}',
     share: 'Partager la note',
     backToChat: 'Revenir à la conversation',
     write: 'Écrire la note',
@@ -97,16 +89,20 @@ export const consultation = {
     answer: 'Répondre',
     choice: {
       title: 'Comment voulez-vous parler ?',
-      hint: 'Choisissez un endroit où personne ne vous entend. Vous pouvez toujours écrire.',
+      speaker: {
+        title: 'Haut-parleur',
+        enabled: 'On peut entendre l’appel autour de vous.',
+        disabled: 'Plus discret : à l’oreille ou avec des écouteurs.',
+      },
       video: { title: 'Avec la vidéo', cost: 'Environ 5 Mo par minute' },
       audio: { title: 'Voix seulement', cost: 'Environ 1 Mo par minute' },
     },
     status: {
       waiting: 'En attente d’une réponse…',
       connecting: 'Connexion de l’appel…',
-      audio: 'Appel audio en cours',
-      peerAudioOnly: '{{name}} a choisi la voix seulement',
-      peerCameraOff: 'Sa caméra est coupée',
+      connected: 'Appel audio en cours',
+      peerAudioOnly: 'La vidéo démarre si {{name}} l’active aussi',
+      peerCameraOff: '{{name}} a coupé sa caméra',
       peerMuted: 'Son micro est coupé',
       peerOffersVideo: '{{name}} propose la vidéo',
     },
@@ -122,8 +118,10 @@ export const consultation = {
       hangUp: 'Raccrocher',
     },
     notice: {
-      format: '{{cause}} : {{outcome}}',
-      outcomes: { audio: 'on continue sans vidéo', chat: 'on continue par écrit' },
+      outcomes: {
+        audio: '{{cause}} : on continue sans vidéo',
+        chat: '{{cause}} : on continue par écrit',
+      },
       local: {
         hang_up: 'Appel terminé',
         weak_network: 'Réseau faible',

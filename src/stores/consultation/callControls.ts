@@ -9,6 +9,7 @@ import type { CallState } from './callState';
 export interface CallControls {
   setMicrophoneEnabled(isEnabled: boolean): void;
   setCameraEnabled(isEnabled: boolean): void;
+  /** Outside a call, chooses the route of the next one. */
   setSpeakerEnabled(isEnabled: boolean): void;
   flipCamera(): Promise<void>;
 }
@@ -35,8 +36,10 @@ export function createCallControls(
       announceSide({ isCameraEnabled });
     },
     setSpeakerEnabled(isSpeakerEnabled) {
-      inCall.setSpeakerEnabled(isSpeakerEnabled);
       store.setState({ isSpeakerEnabled });
+      if (store.getState().localStream) {
+        inCall.setSpeakerEnabled(isSpeakerEnabled);
+      }
     },
     async flipCamera() {
       const { localStream, facingMode: previousMode } = store.getState();

@@ -1,4 +1,9 @@
-import { INITIAL_CALL_SIDE, type CallNotice, type CallSide } from '@/lib/consultation/callSignals';
+import {
+  INITIAL_CALL_SIDE,
+  isInCall,
+  type CallNotice,
+  type CallSide,
+} from '@/lib/consultation/callSignals';
 import type { CallStream, VideoConstraints } from '@/services/ConsultationServices';
 
 export interface CallState {
@@ -25,3 +30,13 @@ export const INITIAL_CALL_STATE: CallState = {
   facingMode: 'user',
   notices: [],
 };
+
+export function getCallPhase({
+  peer,
+  isConnected,
+}: CallState): 'waiting' | 'connecting' | 'connected' {
+  if (isConnected) {
+    return 'connected';
+  }
+  return isInCall(peer) ? 'connecting' : 'waiting';
+}

@@ -155,6 +155,7 @@ export function createCallStore(
       return;
     }
     releaseCall();
+    services.audio.pause();
     const capture = await captureMedia(webRtc, media);
     if ('failure' in capture) {
       stepDown({ media: 'chat', reason: capture.failure, isCausedByPeer: false });

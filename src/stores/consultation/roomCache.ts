@@ -1,6 +1,7 @@
 import { mergeMessages, takeLatestItems, type RoomMessage } from '@/lib/consultation/transcript';
 import type { Schemas } from '@/types/models';
 
+import { BOOKING_CACHE } from '../booking/bookingCache';
 import type { StoredValue, ValueStore } from '../valueStore';
 
 const MAX_ROOM_COUNT = 3;
@@ -15,8 +16,19 @@ interface CachedRoom {
 /** The rooms that were opened last, so that they open offline. */
 const CACHED_ROOMS: StoredValue<CachedRoom[]> = { key: 'cachedRooms', initialValue: [] };
 
-export function findCachedRoom(values: ValueStore, bookingId: string): CachedRoom | undefined {
+function findCachedRoom(values: ValueStore, bookingId: string): CachedRoom | undefined {
   return values.getValue(CACHED_ROOMS).find(({ booking }) => booking.id === bookingId);
+}
+
+/** What this device knows of a room. The appointment list may have learned that it has ended. */
+export function readStoredRoom(
+  values: ValueStore,
+  bookingId: string,
+): { booking: Schemas['Booking'] | null; messages: readonly RoomMessage[] } {
+  const room = findCachedRoom(values, bookingId);
+  const listedBooking = values.getValue(BOOKING_CACHE).bookings.find(({ id }) => id === bookingId);
+  const booking = listedBooking?.endedAt ? listedBooking : (room?.booking ?? listedBooking);
+  return { booking: booking ?? null, messages: room?.messages ?? [] };
 }
 
 export function cacheRoom(values: ValueStore, { booking, messages }: CachedRoom): Promise<void> {

@@ -18,7 +18,7 @@ import { applyAcks, deliverMessages, enqueueMessage, listPendingMessages } from 
 import { registerOpenRoom } from './pendingDelivery';
 import { deliverNote, enqueueNote } from './pendingNotes';
 import { createPresenceStore, type PresenceStore } from './presenceStore';
-import { cacheRoom, deleteCachedRoom, findCachedRoom } from './roomCache';
+import { cacheRoom, deleteCachedRoom, readStoredRoom } from './roomCache';
 import { createRoomConnection, isUnknownRoomError, type RoomContext } from './roomConnection';
 
 export interface RoomState {
@@ -51,11 +51,9 @@ export function createRoomStore(
   const { services, account, bookingId } = context;
   const { values } = account;
   const store = createStore<RoomState>(() => ({
-    booking: null,
-    messages: [],
+    ...readStoredRoom(values, bookingId),
     status: 'connecting',
     error: null,
-    ...findCachedRoom(values, bookingId),
   }));
   const enqueueNoteTask = createTaskQueue();
   /** The messages sent on the current socket. */

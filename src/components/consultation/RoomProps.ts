@@ -1,0 +1,7 @@
+import type { Booking } from '@/lib/booking/bookings';
+import type { RoomStore } from '@/stores/consultation/roomStore';
+
+export interface RoomProps {
+  room: RoomStore;
+  booking: Booking;
+}

@@ -1,0 +1,51 @@
+import { useEffect, useEffectEvent, useState, type Dispatch, type SetStateAction } from 'react';
+import { useStore } from 'zustand';
+
+import { useShowError } from '@/hooks/useAction';
+import { useAccount } from '@/providers/AccountProvider';
+import { useServices } from '@/providers/RuntimeProvider';
+import { findDraft, saveDraft, type DraftKey } from '@/stores/consultation/drafts';
+
+const AUTOSAVE_DELAY_MS = 500;
+
+interface Draft {
+  text: string;
+  setText: Dispatch<SetStateAction<string>>;
+  /** True when `text` differs from the initial text and is on disk. */
+  isSaved: boolean;
+}
+
+export function useSavedDraft(key: DraftKey): string | undefined {
+  const { values } = useAccount();
+  return useStore(values, () => findDraft(values, key));
+}
+
+/** A text that is saved on the device after a pause in typing, in the background and on unmount. */
+export function useDraft(key: DraftKey, initialText = ''): Draft {
+  const { values } = useAccount();
+  const { lifecycle } = useServices();
+  const showError = useShowError();
+  const savedText = useSavedDraft(key);
+  const [text, setText] = useState(savedText ?? initialText);
+  const isEdited = text !== initialText;
+
+  const saveText = useEffectEvent(() => {
+    saveDraft(values, key, isEdited ? text : undefined).catch(showError);
+  });
+
+  useEffect(() => {
+    // A sent text is deleted without delay, so that a restart does not offer it again.
+    const timeout = setTimeout(() => saveText(), isEdited ? AUTOSAVE_DELAY_MS : 0);
+    return () => clearTimeout(timeout);
+  }, [text, isEdited]);
+
+  useEffect(() => {
+    const unsubscribe = lifecycle.subscribe(() => saveText());
+    return () => {
+      unsubscribe();
+      saveText();
+    };
+  }, [lifecycle]);
+
+  return { text, setText, isSaved: savedText === text };
+}
