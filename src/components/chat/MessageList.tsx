@@ -1,8 +1,9 @@
-import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
+import { useThreadScroll } from '@/hooks/chat/useThreadScroll';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useToday } from '@/hooks/useNow';
 import { capitalizeFirstLetter } from '@/lib/dateFormatter';
@@ -10,10 +11,6 @@ import { getLocalDate, getLocalInstant } from '@/lib/dates';
 
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
-
-/** Beyond this distance from the latest message, a new one does not move what she is reading. */
-const AUTOSCROLL_THRESHOLD_DP = 160;
-const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: AUTOSCROLL_THRESHOLD_DP };
 
 export interface ChatItem {
   id: string;
@@ -51,22 +48,21 @@ export function MessageList<Item extends ChatItem>({
 }: MessageListProps<Item>): ReactElement {
   const { t } = useTranslation();
   const list = useRef<FlatList<Item>>(null);
-  const [isScrolledBack, setIsScrolledBack] = useState(false);
   const latestFirstItems = useMemo(() => [...items].reverse(), [items]);
-  const latestOwnId = latestFirstItems[0]?.isOwn ? latestFirstItems[0].id : null;
-
-  useEffect(() => {
-    if (latestOwnId) {
-      list.current?.scrollToOffset({ offset: 0, animated: false });
-    }
-  }, [latestOwnId]);
+  const { isScrolledBack, scrollProps, scrollToEnd, recordHeight } = useThreadScroll(
+    list,
+    items.at(-1),
+  );
 
   function renderRow({ item, index }: ListRenderItemInfo<Item>): ReactElement {
     const previousItem = latestFirstItems[index + 1];
     const startsDay =
       !previousItem || getLocalDate(previousItem.sentAt) !== getLocalDate(item.sentAt);
     return (
-      <View style={styles.row}>
+      <View
+        style={styles.row}
+        onLayout={index === 0 ? (event) => recordHeight('latestRow', event) : undefined}
+      >
         {startsDay && <DaySeparator instant={item.sentAt} />}
         {renderItem(item)}
       </View>
@@ -84,25 +80,23 @@ export function MessageList<Item extends ChatItem>({
         data={latestFirstItems}
         keyExtractor={(item) => item.id}
         renderItem={renderRow}
-        ListHeaderComponent={<View style={styles.edge}>{footer}</View>}
+        ListHeaderComponent={
+          <View style={styles.edge} onLayout={(event) => recordHeight('footer', event)}>
+            {footer}
+          </View>
+        }
         ListFooterComponent={<View style={styles.edge}>{header}</View>}
         initialNumToRender={12}
         windowSize={7}
-        maintainVisibleContentPosition={isScrolledBack ? SCROLL_ANCHOR : undefined}
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={100}
-        onScroll={({ nativeEvent }) =>
-          setIsScrolledBack(nativeEvent.contentOffset.y > AUTOSCROLL_THRESHOLD_DP)
-        }
+        {...scrollProps}
+        onLayout={(event) => recordHeight('list', event)}
         contentContainerStyle={styles.content}
       />
       {isScrolledBack && (
         <View style={styles.showLatest}>
-          <IconButton
-            icon="chevrons-down"
-            label={t('chat.showLatest')}
-            onPress={() => list.current?.scrollToOffset({ offset: 0, animated: false })}
-          />
+          <IconButton icon="chevrons-down" label={t('chat.showLatest')} onPress={scrollToEnd} />
         </View>
       )}
     </View>
