@@ -13,6 +13,7 @@ export interface EchoRoom {
   receivedEvents: Schemas['RoomClientEvent'][];
   /** While false, frames are recorded and get no answer. */
   isResponsive: boolean;
+  storeMessage(message: { id: string; body: string; sentAt: string }): Schemas['MessageAck'];
   createSocket(url: string): Socket;
   sendEvent(event: Schemas['RoomServerEvent']): void;
   closeSocket(code?: number): void;
@@ -39,12 +40,7 @@ export function createEchoRoom(booking: Schemas['Booking'], senderRole: Schemas[
       }
       room.sendEvent({ type: 'ready', booking: room.booking });
     } else if (event.type === 'message') {
-      const { id, body, sentAt } = event;
-      if (!room.messages.some((message) => message.id === id)) {
-        room.messages.push({ id, body, sentAt, senderRole, sequence: room.messages.length + 1 });
-      }
-      const sequence = room.messages.findIndex((message) => message.id === id) + 1;
-      room.sendEvent({ type: 'ack', id, result: { status: 'accepted', sequence, sentAt } });
+      room.sendEvent({ type: 'ack', ...room.storeMessage(event) });
     }
   }
 
@@ -54,6 +50,13 @@ export function createEchoRoom(booking: Schemas['Booking'], senderRole: Schemas[
     urls: [],
     receivedEvents: [],
     isResponsive: true,
+    storeMessage({ id, body, sentAt }) {
+      if (!room.messages.some((message) => message.id === id)) {
+        room.messages.push({ id, body, sentAt, senderRole, sequence: room.messages.length + 1 });
+      }
+      const sequence = room.messages.findIndex((message) => message.id === id) + 1;
+      return { id, result: { status: 'accepted', sequence, sentAt } };
+    },
     createSocket(url) {
       const socket = createEventEmitter<SocketEvents>();
       currentSocket = socket;
