@@ -1,5 +1,6 @@
 import type { CardServices } from '../../CardServices';
+import { createNfcService } from './nfc';
 
 export function createCardServices(): CardServices {
-  return {};
+  return { nfc: createNfcService() };
 }

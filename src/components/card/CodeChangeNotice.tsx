@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import { useAction } from '@/hooks/useAction';
+import { formatCardCode } from '@/lib/card/cardCode';
+import { useAccount } from '@/providers/AccountProvider';
+import { ACKNOWLEDGED_CARD_CODE } from '@/stores/card/healthCard';
+
+interface CodeChangeNoticeProps {
+  supersededCode: string;
+  cardCode: string;
+}
+
+export function CodeChangeNotice({
+  supersededCode,
+  cardCode,
+}: CodeChangeNoticeProps): ReactElement {
+  const { t } = useTranslation();
+  const { values } = useAccount();
+  const acknowledgment = useAction(() => values.setValue(ACKNOWLEDGED_CARD_CODE, cardCode));
+  return (
+    <Notice
+      icon="refresh-cw"
+      title={t('card.codeChange.title')}
+      text={t('card.codeChange.message', { code: formatCardCode(supersededCode) })}
+    >
+      <Button variant="outlined" label={t('common.understood')} onPress={acknowledgment.run} />
+    </Notice>
+  );
+}
