@@ -21,6 +21,7 @@ test('card: sharing', async ({ device, backend, captureScreen }) => {
   const { token } = await createProfessional(backend);
   await backend.callApi('POST', '/card-lookups', { token, body: { cardCode: CARD_CODE } });
   await device.setTime('2027-03-22T09:08:00Z');
+  await device.launchApp('/card');
   await captureScreen('card-shared', device.getText('Akossiwa Mensah'));
   await device.tapControl(t('card.replacement.action'));
   await captureScreen('card-replacement', device.getText(t('card.replacement.confirm')));

@@ -28,8 +28,7 @@ export function TagSection({
     if (status !== 'success') {
       return status;
     }
-    await recordTagWrite(account, cardCode);
-    return 'written';
+    return (await recordTagWrite(account, cardCode)) ? 'written' : 'outdatedCode';
   });
 
   if (tagScan.isSupported === undefined) {

@@ -6,7 +6,7 @@ import { useAction } from '@/hooks/useAction';
 import { useServices } from '@/providers/RuntimeProvider';
 import type { NfcFailure, NfcRequest } from '@/services/CardServices';
 
-type ScanResult = 'written' | 'read' | 'noCode' | NfcFailure;
+type ScanResult = 'written' | 'outdatedCode' | 'read' | 'noCode' | NfcFailure;
 
 export interface TagScan {
   /** Undefined until the phone has answered. */

@@ -82,6 +82,10 @@ export const card: typeof fr.card = {
       title: 'Contact was lost',
       message: 'Try again, and hold the tag still for a few seconds.',
     },
+    outdatedCode: {
+      title: 'Write the tag again',
+      message: 'Your code has just changed, and the tag got the old one.',
+    },
     noCode: {
       title: 'No code on this tag',
       message: 'Type the code shown on the person’s phone.',

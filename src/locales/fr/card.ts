@@ -85,6 +85,10 @@ export const card = {
       title: 'Le contact a été perdu',
       message: 'Réessayez en tenant le badge immobile quelques secondes.',
     },
+    outdatedCode: {
+      title: 'Écrivez le badge à nouveau',
+      message: 'Votre code vient de changer, et le badge a reçu l’ancien.',
+    },
     noCode: {
       title: 'Pas de code sur ce badge',
       message: 'Saisissez le code affiché sur le téléphone de la personne.',

@@ -45,11 +45,13 @@ export function replaceCardCode(account: Account, crypto: CryptoService): Promis
   return saveNewCode(account, generateCardCode(crypto), replacedAt);
 }
 
-/** Saves nothing when a sync replaced `writtenCode` while the phone waited for the tag. */
-export async function recordTagWrite(account: Account, writtenCode: string): Promise<void> {
+/** Returns false, and saves nothing, when a sync replaced `writtenCode` during the write. */
+export async function recordTagWrite(account: Account, writtenCode: string): Promise<boolean> {
   const card = findCard(account);
-  if (card?.cardCode === writtenCode) {
-    const nfcWrittenAt = account.getServerTime().toISOString();
-    await account.records.saveRecord('healthCard', { ...card, nfcWrittenAt });
+  if (card?.cardCode !== writtenCode) {
+    return false;
   }
+  const nfcWrittenAt = account.getServerTime().toISOString();
+  await account.records.saveRecord('healthCard', { ...card, nfcWrittenAt });
+  return true;
 }
