@@ -65,6 +65,16 @@ test('card: writing a tag', async ({ device, captureScreen }) => {
   await captureScreen('card-nfc-waiting', device.getText(t('card.scan.waiting.title')));
   await device.setSwitch('nfcTag', 'writable');
   await captureScreen('card-nfc-written', device.getText(t('card.scan.written.title')));
+  await device.launchApp('/card');
+  await captureScreen('card-with-tag', device.getText(t('card.tag.writeAgain')));
+  await device.setSwitch('nfcTag', 'absent');
+  await device.tapControl(t('card.tag.writeAgain'));
+  await device.saveRecord('healthCard', buildHealthCard({ cardCode: 'CDEF3467GHJN', replacedAt: '2027-03-22T09:00:00Z' }));
+  await device.setSwitch('nfcTag', 'writable');
+  await captureScreen('card-nfc-outdatedCode', device.getText(t('card.scan.outdatedCode.title')));
+  await device.setSwitch('nfc', 'missing');
+  await device.tapControl(t('common.retry'));
+  await captureScreen('card-nfc-missing', device.getText(t('card.scan.missing.title')));
 });
 
 test('card: lookup', async ({ device, openDevice, captureScreen }) => {

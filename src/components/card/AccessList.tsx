@@ -76,4 +76,4 @@ export function AccessList({
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: SPACING.xs } });
+const styles = StyleSheet.create({ card: { gap: SPACING.sm } });

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import { AppText } from '@/components/AppText';
-import { SheaBranch } from '@/components/illustrations/SheaBranch';
+import { SheaBough } from '@/components/illustrations/card/SheaBough';
 import { Cover } from '@/components/learn/Cover';
 import { LIGHT_COLORS, RADIUS, SPACING } from '@/constants/theme';
 import { useSummaryFields } from '@/hooks/card/useSummaryFields';
@@ -27,21 +27,16 @@ export function CardFace({ cardCode, summary }: CardFaceProps): ReactElement {
   const fields = useSummaryFields(summary);
   return (
     <Cover style={styles.card}>
-      <View style={styles.watermark}>
-        <SheaBranch size={190} />
+      <View style={styles.ornament}>
+        <SheaBough size={124} />
       </View>
-      <View style={styles.brand}>
-        <View style={styles.logo}>
-          <SheaBranch size={36} />
-        </View>
-        <View style={styles.brandTexts}>
-          <AppText variant="heading" style={styles.value}>
-            {t('common.appName')}
-          </AppText>
-          <AppText variant="secondary" style={styles.label}>
-            {t('card.name')}
-          </AppText>
-        </View>
+      <View>
+        <AppText variant="title" style={styles.value}>
+          {t('common.appName')}
+        </AppText>
+        <AppText variant="secondary" style={styles.label}>
+          {t('card.name')}
+        </AppText>
       </View>
       <View style={styles.body}>
         <View style={styles.fields}>
@@ -74,16 +69,7 @@ export function CardFace({ cardCode, summary }: CardFaceProps): ReactElement {
 
 const styles = StyleSheet.create({
   card: { alignItems: 'stretch', gap: SPACING.md, backgroundColor: LIGHT_COLORS.primary },
-  watermark: {
-    position: 'absolute',
-    top: -92,
-    right: -52,
-    opacity: 0.3,
-    transform: [{ rotate: '215deg' }],
-  },
-  brand: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  logo: { padding: 6, borderRadius: RADIUS.pill, backgroundColor: LIGHT_COLORS.background },
-  brandTexts: { flex: 1 },
+  ornament: { position: 'absolute', top: 0, right: 0 },
   body: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   fields: { flex: 1, gap: SPACING.sm },
   label: { color: LIGHT_COLORS.primaryContainer },

@@ -25,7 +25,7 @@ export const cardLookup: typeof fr.cardLookup = {
 
 export const cardLookupErrors: typeof fr.cardLookupErrors = {
   card_not_shared:
-    'No shared card has this code. Check it on the person’s phone, and that sharing is on.',
+    'No shared card has this code. On the person’s phone, check the code and that sharing is on.',
   card_code_outdated: 'Your code was changed on another phone. Try again with the new one.',
   card_code_duplicated:
     'Another account has used this code. Tap “Change my code”, then share again.',

@@ -24,7 +24,7 @@ export const cardLookup = {
 
 export const cardLookupErrors = {
   card_not_shared:
-    'Aucune carte partagée n’a ce code. Vérifiez-le sur le téléphone de la personne, et que son partage est en cours.',
+    'Aucune carte partagée n’a ce code. Sur le téléphone de la personne, vérifiez le code et le partage.',
   card_code_outdated: 'Votre code a changé sur un autre téléphone. Réessayez avec le nouveau.',
   card_code_duplicated:
     'Un autre compte a utilisé ce code. Touchez « Changer de code », puis partagez à nouveau.',
