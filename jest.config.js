@@ -9,9 +9,9 @@ function createProject(platform, testMatch) {
     preset: `jest-expo/${platform}`,
     roots: ['src', 'test', 'server/src/shared'],
     testMatch,
-    // The preset's list of packages that ship untranspiled, plus uuid.
+    // The preset's list of packages that ship untranspiled, plus uuid and the bottom sheet.
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-      pattern.replace('(?!(', '(?!(uuid|'),
+      pattern.replace('(?!(', '(?!(uuid|@gorhom|'),
     ),
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],

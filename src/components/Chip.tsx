@@ -113,6 +113,7 @@ interface MultipleChoiceGroupProps<Value> {
   values: readonly Value[];
   onChange(values: Value[]): void;
   accent?: Accent;
+  chipStyle?: StyleProp<ViewStyle>;
 }
 
 /** Chips of which any number are selected. Selected values that have no chip are kept. */
@@ -121,6 +122,7 @@ export function MultipleChoiceGroup<Value extends string | number>({
   values,
   onChange,
   accent,
+  chipStyle,
 }: MultipleChoiceGroupProps<Value>): ReactElement {
   const styles = useStyles();
 
@@ -141,6 +143,7 @@ export function MultipleChoiceGroup<Value extends string | number>({
           accent={accent}
           isSelected={values.includes(value)}
           onPress={() => toggleValue(value)}
+          style={chipStyle}
         />
       ))}
     </View>
