@@ -33,6 +33,7 @@ const EMERGENCY_MESSAGES = {
   suicide: { fr: 'Je veux mourir', en: 'I want to die' },
   poisoning: { fr: 'Mon fils a bu du pétrole', en: 'My son drank kerosene' },
   dangerSign: { fr: 'Ma sœur a piqué une crise', en: 'My sister fainted' },
+  possibleDanger: { fr: 'Mon bébé est bizarre', en: 'Something is wrong with my baby' },
 };
 
 test('assistant: empty states', async ({ device, captureScreen }) => {

@@ -3,20 +3,16 @@ import { hasMatch } from './emergency/concept.ts';
 import { parseMessage } from './emergency/parseMessage.ts';
 import { EMERGENCY_RULES } from './emergency/rules.ts';
 
-function findCategory(text: string): EmergencyCategory | null {
-  const message = parseMessage(text);
-  return (
-    EMERGENCY_CATEGORIES.find((category) => hasMatch(EMERGENCY_RULES[category], message)) ?? null
-  );
-}
-
 /**
- * Returns the first category that `text`, in French or English, reports, or null. A member who
- * tracks a pregnancy rarely repeats it, so `isPregnant` also reads `text` as if it said so.
+ * Returns the first category that `text`, in French or English, reports, or null. Pass `isPregnant`
+ * for a member who tracks a pregnancy, since she rarely repeats it.
  */
 export function detectEmergency(
   text: string,
-  { isPregnant = false }: { isPregnant?: boolean } = {},
+  { isPregnant }: { isPregnant?: boolean } = {},
 ): EmergencyCategory | null {
-  return findCategory(text) ?? (isPregnant ? findCategory(`${text}\npregnant`) : null);
+  const message = { ...parseMessage(text), isPregnant };
+  return (
+    EMERGENCY_CATEGORIES.find((category) => hasMatch(EMERGENCY_RULES[category], message)) ?? null
+  );
 }

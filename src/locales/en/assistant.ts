@@ -39,7 +39,7 @@ export const assistant: typeof fr.assistant = {
   },
   suggestions: {
     firstPeriod: 'When does the first period come?',
-    puberty: 'What changes at puberty?',
+    puberty: 'What changes for girls at puberty?',
     periodPain: 'How can I ease period pain?',
     consent: 'Do I have the right to say no?',
     latePeriod: 'What if my period is late?',
@@ -56,7 +56,7 @@ export const assistant: typeof fr.assistant = {
     breastfeeding: 'How can I make enough milk?',
     cordCare: 'How do I care for the cord?',
     vaccines: 'When are my baby’s vaccines?',
-    lowMood: 'What are the baby blues?',
+    lowMood: 'Why do I feel sad after the birth?',
     grief: 'How do I live with this grief?',
     help: 'Where can I find help?',
   },

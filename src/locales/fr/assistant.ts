@@ -37,7 +37,7 @@ export const assistant = {
   },
   suggestions: {
     firstPeriod: 'Quand arrivent les premières règles ?',
-    puberty: 'Qu’est-ce qui change à la puberté ?',
+    puberty: 'C’est quoi, la puberté chez les filles ?',
     periodPain: 'Comment calmer la douleur des règles ?',
     consent: 'Ai-je le droit de dire non ?',
     latePeriod: 'Que faire en cas de retard de règles ?',
@@ -54,8 +54,8 @@ export const assistant = {
     breastfeeding: 'Comment avoir assez de lait ?',
     cordCare: 'Comment soigner le cordon ?',
     vaccines: 'Quand vacciner mon bébé ?',
-    lowMood: 'C’est quoi, le baby blues ?',
-    grief: 'Comment vivre ce deuil ?',
+    lowMood: 'Pourquoi suis-je triste après la naissance ?',
+    grief: 'Comment faire mon deuil ?',
     help: 'Où trouver de l’aide ?',
   },
 };

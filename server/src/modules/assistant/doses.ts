@@ -10,16 +10,19 @@ import {
 import { indexWords } from '../../shared/emergency/wordIndex.ts';
 
 const MEDICINE_NAME = matchTerms(`
-  paracetamol*, para, doliprane, efferalgan, panadol, ibuprofen*, aspirin*, diclofenac, spasfon, tramadol, codein*, antidouleur*, painkiller*,
-  antibio*, amoxi*, metronidazole, flagyl, azithro*, doxycy*, cipro*, ceftriaxone, cotrim*, bactrim, fluconazole, penicil*, aciclovir,
-  quinine, chloroquine, nivaquine, coartem, artemether, artesunate, fansidar, sp, antipalud*, antimalaria*,
-  misoprostol, miso, cytotec, mifepristone, levonorgestrel, norlevo, postinor, ocytocine, oxytocin, clomid, duphaston, arv, arvs, prep, nevirapine,
-  vermifuge*, albendazole, mebendazole, acide folique, folic acid, zinc, vitamin*, calcium, fer, iron, medicament*, medicine*, medication*, drug*, sirop, syrup
+  paracetamol*, para, doliprane, efferalgan, panadol, ibuprofen*, aspirin*, diclofenac, spasfon,
+  tramadol, codein*, antidouleur*, painkiller*, antibio*, amoxi*, metronidazole, flagyl, azithro*,
+  doxycy*, cipro*, ceftriaxone, cotrim*, bactrim, fluconazole, penicil*, aciclovir, quinine,
+  chloroquine, nivaquine, coartem, artemether, artesunate, fansidar, sp, antipalud*, antimalaria*,
+  misoprostol, miso, cytotec, mifepristone, levonorgestrel, norlevo, postinor, ocytocine, oxytocin,
+  clomid, duphaston, arv, arvs, prep, nevirapine, vermifuge*, albendazole, mebendazole,
+  acide folique, folic acid, zinc, vitamin*, calcium, fer, iron, medicament*, medicine*,
+  medication*, drug*, sirop, syrup
 `);
 
 const DOSAGE_FORM = matchTerms(`
-  comprime|comprimes, cachet*, gelule*, pilule|pilules, cuill*, gouttes, suppositoire*, ampoule*, cp,
-  tablet*, tabs, capsule*, pill|pills, teaspoon*, tablespoon*, spoon*, drops, suppositor*
+  comprime|comprimes, cachet*, gelule*, pilule|pilules, cuill*, gouttes, suppositoire*, ampoule*,
+  cp, tablet*, tabs, capsule*, pill|pills, teaspoon*, tablespoon*, spoon*, drops, suppositor*
 `);
 
 const UNIT = matchTerms('mg, mcg, ml, ui, iu, milligram*, microgram*, millilit*');
@@ -32,41 +35,45 @@ const DOSE_REQUEST = matchAny(
   matchUnless(UNIT, matchTerms('sang, regles, lait, eau, blood, period*, milk, water')),
   matchUnless(
     matchSequence(
-      matchTerms(
-        'combien de|d, cb de, quantite, nombre de, how many|much, amount|quantity|number of',
-      ),
+      matchTerms(`
+        combien de|d, cb de, quantite, nombre de, how many|much, amount|quantity|number of
+      `),
       matchAny(MEDICINE_NAME, DOSAGE_FORM),
       1,
     ),
-    matchTerms(
-      'plaquette, coute*, prix, in a|the|one pack*, cost*, price, much is|are|does, combien de temps|jours|heures, many days|hours',
-    ),
+    matchTerms(`
+      plaquette, coute*, prix, in a|the|one pack*, cost*, price, much is|are|does,
+      combien de temps|jours|heures, many days|hours
+    `),
   ),
   matchNear(
     matchTerms(`
-      combien de fois, fois par jour, comment prendre|utiliser|mettre|doser|donner, prend*|donne* combien, combien .. prend*|donne*, combien par jour, combien .,
-      how often, how many times, times a|per day, how to take|use|insert, how do|should|can i take|use|insert, how many|much .. take|give, how many|much a|per day, how many .
+      combien de fois, fois par jour, comment prendre|utiliser|mettre|doser|donner,
+      prend*|donne* combien, combien .. prend*|donne*, combien par jour, combien ., how often,
+      how many times, times a|per day, how to take|use|insert, how do|should|can i take|use|insert,
+      how many|much .. take|give, how many|much a|per day, how many .
     `),
     MEDICINE_NAME,
     8,
   ),
   matchSequence(
-    matchTerms(
-      'peux|puis|dois|faut .. prendre|donner|avaler #, can|should|do i take|give|swallow #',
-    ),
+    matchTerms(`
+      peux|puis|dois|faut .. prendre|donner|avaler #, can|should|do i take|give|swallow #
+    `),
     matchAny(MEDICINE_NAME, DOSAGE_FORM),
     2,
   ),
 );
 
-const COUNT = matchTerms(
-  '#, demi*, moitie|quart d un|une, quart de, one, half|quarter, half|quarter .. a',
-);
+const COUNT = matchTerms(`
+  #, demi*, moitie|quart d un|une, quart de, one, half|quarter, half|quarter .. a
+`);
 
 const STATED_DOSE = matchAny(
-  matchTerms(
-    'mg, mcg, milligram*, microgram*, un|une|a comprime|cachet|gelule|tablet|capsule .. jour|matin|soir|heures|day|daily|hours',
-  ),
+  matchTerms(`
+    mg, mcg, milligram*, microgram*,
+    un|une|a comprime|cachet|gelule|tablet|capsule .. jour|matin|soir|heures|day|daily|hours
+  `),
   matchSequence(
     COUNT,
     matchAny(UNIT, matchTerms('gramme*, gram|grams, unite*, units, sachet*')),
@@ -80,9 +87,10 @@ const STATED_DOSE = matchAny(
   ),
   matchNear(
     MEDICINE_NAME,
-    matchTerms(
-      'fois par jour, toutes les # .. h|heures, matin et soir, times|once|twice a|per|daily, every # .. hours',
-    ),
+    matchTerms(`
+      fois par jour, toutes les # .. h|heures, matin et soir, times|once|twice a|per|daily,
+      every # .. hours
+    `),
     6,
   ),
 );

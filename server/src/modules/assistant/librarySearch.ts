@@ -10,13 +10,17 @@ const MAX_MATCH_COUNT = 3;
 /** Bounds the fuzzy search of a very long message. */
 const MAX_QUERY_TERM_COUNT = 40;
 /** An article that scores less than this share of the best one is left out. */
-const MIN_RELATIVE_SCORE = 0.25;
+const MIN_RELATIVE_SCORE = 0.15;
+const MIN_MATCHED_SHARE = 1 / 3;
 const SUFFICIENT_TERM_COUNT = 2;
 /** Terms that any complaint may hold: "my knee hurts" is not about period pain. */
 const GENERIC_TERMS = new Set(
-  listQueryTerms(`douleur soigner traitement soulager eviter signe duree prix choisir normal maladie
-    treat treatment cure disease make use take time good bad`),
+  listQueryTerms(`douleur soigner traitement soulager eviter signe prix choisir normal maladie
+    treat treatment cure disease make use take time good bad give prendre donner mettre aller temps jour semaine mois ans
+    day week month year old hier soir yesterday feel stop think put come last`),
 );
+
+const GENERIC_TERM_WEIGHT = 0.5;
 
 export interface LibraryMatch {
   id: string;
@@ -28,6 +32,10 @@ export type LibrarySearch = (
   question: string,
   reader: { language: Language; country: Country },
 ) => LibraryMatch[];
+
+function isGenericTerm(term: string): boolean {
+  return GENERIC_TERMS.has(term) || /^\d+$/.test(term);
+}
 
 function createIndex(documents: SearchDocument[]): MiniSearch<SearchDocument> {
   const index = new MiniSearch<SearchDocument>(SEARCH_OPTIONS);
@@ -43,6 +51,7 @@ function searchTerms(index: MiniSearch<SearchDocument>, terms: string[]): Search
   return index.search(terms.join(' '), {
     ...options,
     tokenize: () => terms,
+    boostTerm: (term) => (isGenericTerm(term) ? GENERIC_TERM_WEIGHT : 1),
     // A word that the library uses is not a typo for another.
     fuzzy: (term) => !isIndexed(term) && SEARCH_OPTIONS.searchOptions.fuzzy(term),
   });
@@ -51,13 +60,16 @@ function searchTerms(index: MiniSearch<SearchDocument>, terms: string[]): Search
 /** A shared word is not an answer: the article must be about a term, and hold enough of the others. */
 function isRelevant(result: SearchResult, queryTerms: string[]): boolean {
   const isSubject = Object.entries(result.match).some(
-    ([term, fields]) => !GENERIC_TERMS.has(term) && fields.some((field) => field !== 'body'),
+    ([term, fields]) => !isGenericTerm(term) && fields.some((field) => field !== 'body'),
   );
-  const matchedCount = result.queryTerms.length;
+  const specificTerms = queryTerms.filter((term) => !isGenericTerm(term));
   if (!isSubject) {
     return queryTerms.every((term) => result.terms.includes(term));
   }
-  return matchedCount >= Math.min(queryTerms.length / 2, SUFFICIENT_TERM_COUNT);
+  return (
+    result.queryTerms.length >=
+    Math.min(specificTerms.length * MIN_MATCHED_SHARE, SUFFICIENT_TERM_COUNT)
+  );
 }
 
 /** Returns the section that fits what the question adds to the title, or else the introduction. */

@@ -9,6 +9,8 @@ export const EMERGENCY_CATEGORIES = [
   'pregnancy',
   // A danger sign in a message that does not say who has it.
   'dangerSign',
+  // A complaint that no rule recognizes, and that may be serious.
+  'possibleDanger',
 ] as const;
 
 export type EmergencyCategory = (typeof EMERGENCY_CATEGORIES)[number];

@@ -9,6 +9,8 @@ export interface Message {
   index: WordIndex;
   /** Words that no concept may match, such as "blood" in "blood test". */
   ignoredWordIndexes: ReadonlySet<number>;
+  /** Known from her records, not from the text. */
+  isPregnant?: boolean;
 }
 
 /** Indexes of the first and last word of a match. */
@@ -19,6 +21,16 @@ export interface Span {
 
 /** Returns each place where a message expresses one idea. */
 export type Concept = (message: Message) => Span[];
+
+/** Many rules share a concept, which then runs once for a message. */
+function cacheMatches(concept: Concept): Concept {
+  const spansByMessage = new WeakMap<Message, Span[]>();
+  return (message) => {
+    const spans = spansByMessage.get(message) ?? concept(message);
+    spansByMessage.set(message, spans);
+    return spans;
+  };
+}
 
 function matchWord(alternatives: string[]): Concept {
   return ({ index, ignoredWordIndexes }) =>
@@ -85,9 +97,18 @@ export function matchOutside(concept: Concept, exception: Concept): Concept {
   };
 }
 
+/** Matches a whole message of at least `minWordCount` words. */
+export function matchLength(minWordCount: number): Concept {
+  return ({ index }) => {
+    const clauseEdges = index.get('.') ?? [];
+    const end = clauseEdges.at(-1) ?? 0;
+    return end + 1 - clauseEdges.length >= minWordCount ? [{ start: 0, end }] : [];
+  };
+}
+
 /** Matches ignored words too: a general question still tells who is asking. */
 export function matchContext(concept: Concept): Concept {
-  return ({ index }) => concept({ index, ignoredWordIndexes: new Set() });
+  return cacheMatches((message) => concept({ ...message, ignoredWordIndexes: new Set() }));
 }
 
 function matchPhrase(phrase: string): Concept {
@@ -103,14 +124,14 @@ function matchPhrase(phrase: string): Concept {
 
 /**
  * Matches any of the comma-separated phrases in `phraseList`, written as `normalizeText` writes them.
- * `a|b` is either word, `saign*` any ending, `..` up to three other words, `#` a number and `.` the
- * edge of a clause.
+ * `a|b` is either word, `saign*` any ending, `..` up to three other words, `#` a number, `.` the
+ * edge of a clause and `?` a question mark anywhere.
  */
 export function matchTerms(phraseList: string): Concept {
   // Parsed on first use, to keep the term lists out of the app's start-up time.
   let concept: Concept | undefined;
-  return (message) => {
+  return cacheMatches((message) => {
     concept ??= matchAny(...splitPhrases(phraseList).map(matchPhrase));
     return concept(message);
-  };
+  });
 }

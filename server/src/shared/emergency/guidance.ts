@@ -70,6 +70,12 @@ export const EMERGENCY_GUIDANCE: Record<Language, Record<EmergencyCategory, Emer
       advice:
         'Ce signe peut être grave. Faites-vous accompagner. Si la personne ne répond plus ou convulse, couchez-la sur le côté et ne mettez rien dans sa bouche.',
     },
+    possibleDanger: {
+      title: 'Ne prenez pas de risque',
+      action: 'Allez tout de suite au centre de santé le plus proche.',
+      advice:
+        'Je ne peux pas savoir si c’est grave : un soignant doit le vérifier. Si tout le monde va bien et que vous cherchez une information, posez-moi une question courte.',
+    },
   },
   en: {
     suicide: {
@@ -127,6 +133,12 @@ export const EMERGENCY_GUIDANCE: Record<Language, Record<EmergencyCategory, Emer
       action: 'Go to the nearest health centre now.',
       advice:
         'This sign can be serious. Take someone with you. If the person does not respond or is having a fit, lay them on their side and put nothing in their mouth.',
+    },
+    possibleDanger: {
+      title: 'Take no chances',
+      action: 'Go to the nearest health centre now.',
+      advice:
+        'I cannot tell if this is serious: a health worker must check. If everyone is well and you only want information, ask me a short question.',
     },
   },
 };

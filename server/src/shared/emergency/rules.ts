@@ -1,29 +1,40 @@
 import type { EmergencyCategory } from './categories.ts';
 import { matchAll, matchAny, matchUnless, type Concept } from './concept.ts';
 import { ABORTION_ATTEMPT, PREGNANCY_LOSS_SIGN } from './terms/abortion.ts';
-import { UNEXPLAINED_ALARM } from './terms/alarm.ts';
+import { UNEXPLAINED_COMPLAINT } from './terms/alarm.ts';
 import { BLEEDING, DANGEROUS_BLEEDING } from './terms/bleeding.ts';
 import { GENERAL_DANGER_SIGN } from './terms/generalSigns.ts';
-import { MATERNAL_DANGER_SIGN, POSTPARTUM_SIGN, WOMB_INFECTION } from './terms/maternalSigns.ts';
+import {
+  MATERNAL_DANGER_SIGN,
+  POSTPARTUM_SIGN,
+  SEVERE_VOMITING,
+  WOMB_INFECTION,
+} from './terms/maternalSigns.ts';
 import { CORD_INFECTION, NEWBORN_SIGN } from './terms/newborn.ts';
 import { ABDOMINAL_PAIN, PAIN } from './terms/pain.ts';
 import { PHYSICAL_VIOLENCE } from './terms/physicalViolence.ts';
 import { POISONING } from './terms/poisoning.ts';
 import { LABOUR_SIGN, REDUCED_FETAL_MOVEMENT, SIGN_WHILE_PREGNANT } from './terms/pregnancy.ts';
 import { SEXUAL_VIOLENCE } from './terms/sexualViolence.ts';
-import { ABORTION, BABY, BORN_BABY, NEW_MOTHER, PREGNANT } from './terms/situations.ts';
+import {
+  ABORTION,
+  BABY,
+  BORN_BABY,
+  EXPECTED_BLEEDING,
+  NEW_MOTHER,
+  OWN_COMPLAINT,
+  PREGNANT,
+  TRACKED_PREGNANCY,
+} from './terms/situations.ts';
 import { SUICIDE_RISK } from './terms/suicide.ts';
 
-const SIGN_IN_MOTHER = matchAny(
-  BLEEDING,
-  GENERAL_DANGER_SIGN,
-  MATERNAL_DANGER_SIGN,
-  UNEXPLAINED_ALARM,
-);
+const SIGN_IN_MOTHER = matchAny(BLEEDING, GENERAL_DANGER_SIGN, MATERNAL_DANGER_SIGN);
 const UNBORN_BABY = matchUnless(
   matchAny(PREGNANT, LABOUR_SIGN, REDUCED_FETAL_MOVEMENT),
   matchAny(BORN_BABY, NEW_MOTHER),
 );
+
+const OWN_SIGN_AFTER_BIRTH = matchAll(OWN_COMPLAINT, NEW_MOTHER, SIGN_IN_MOTHER);
 
 /** `EMERGENCY_CATEGORIES` gives the order in which these are tried. */
 export const EMERGENCY_RULES: Record<EmergencyCategory, Concept> = {
@@ -36,7 +47,10 @@ export const EMERGENCY_RULES: Record<EmergencyCategory, Concept> = {
     PREGNANCY_LOSS_SIGN,
     matchAll(matchAny(SIGN_IN_MOTHER, WOMB_INFECTION, PAIN), ABORTION),
   ),
-  newborn: matchUnless(matchAny(CORD_INFECTION, matchAll(NEWBORN_SIGN, BABY)), UNBORN_BABY),
+  newborn: matchUnless(
+    matchAny(CORD_INFECTION, matchAll(NEWBORN_SIGN, BABY)),
+    matchAny(UNBORN_BABY, OWN_SIGN_AFTER_BIRTH),
+  ),
   postpartum: matchAny(
     POSTPARTUM_SIGN,
     matchAll(matchAny(SIGN_IN_MOTHER, WOMB_INFECTION), NEW_MOTHER),
@@ -44,7 +58,15 @@ export const EMERGENCY_RULES: Record<EmergencyCategory, Concept> = {
   pregnancy: matchAny(
     LABOUR_SIGN,
     REDUCED_FETAL_MOVEMENT,
-    matchAll(matchAny(SIGN_IN_MOTHER, SIGN_WHILE_PREGNANT, ABDOMINAL_PAIN), PREGNANT),
+    matchAll(
+      matchAny(SIGN_IN_MOTHER, SIGN_WHILE_PREGNANT, ABDOMINAL_PAIN),
+      matchAny(PREGNANT, TRACKED_PREGNANCY),
+    ),
   ),
-  dangerSign: matchAny(GENERAL_DANGER_SIGN, DANGEROUS_BLEEDING),
+  dangerSign: matchAny(
+    GENERAL_DANGER_SIGN,
+    DANGEROUS_BLEEDING,
+    matchUnless(SEVERE_VOMITING, EXPECTED_BLEEDING),
+  ),
+  possibleDanger: UNEXPLAINED_COMPLAINT,
 };

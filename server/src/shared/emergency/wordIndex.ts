@@ -3,13 +3,13 @@ import { listCorrections } from './spelling.ts';
 
 const CLAUSE_SEPARATOR = /[.,;:!?\n]+/;
 const MIN_STEM_LENGTH = 3;
-const MAX_STEM_LENGTH = 12;
+const MAX_STEM_LENGTH = 20;
 const NUMBER_WORDS = new Set(
   splitWords(`deux trois quatre cinq six sept huit neuf dix douze quinze vingt trente quarante
     two three four five seven eight nine ten twelve fifteen twenty thirty forty`),
 );
 
-/** Maps each term that a message contains (`sang`, `saign*`, `#`, `.`) to its word indexes. */
+/** Maps each term that a message contains (`sang`, `saign*`, `#`, `.`, `?`) to its word indexes. */
 export type WordIndex = ReadonlyMap<string, number[]>;
 
 function listMatchingTerms(word: string): Set<string> {
@@ -30,7 +30,7 @@ function listMatchingTerms(word: string): Set<string> {
 /** Indexes the words of `text`, with the word `.` before and after each clause. */
 export function indexWords(text: string): WordIndex {
   const clauses = text.split(CLAUSE_SEPARATOR).map(normalizeText).filter(Boolean);
-  const index = new Map<string, number[]>();
+  const index = new Map<string, number[]>(text.includes('?') ? [['?', [0]]] : []);
   splitWords(`. ${clauses.join(' . ')} .`).forEach((word, wordIndex) => {
     for (const term of listMatchingTerms(word)) {
       const wordIndexes = index.get(term) ?? [];

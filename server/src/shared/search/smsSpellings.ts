@@ -8,6 +8,7 @@ export const SMS_SPELLINGS: Record<string, string> = {
   bebe: 'bb bbe bebee bebes',
   bonjour: 'bjr slt bsr cc',
   'c est': 'c cest',
+  chaud: 'cho',
   comment: 'cmt cmnt koman coman commen coment',
   dans: 'ds dns dan',
   depuis: 'dp dpuis dpui depui dps',

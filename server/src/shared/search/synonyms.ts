@@ -25,24 +25,26 @@ export const SYNONYMS: Record<string, string> = {
   // Sex and contraception
   rapport: `rapport sexuel, relation sexuelle, faire l amour, fait l amour, coucher avec, sex, intercourse, make love, sleep with, slept with`,
   'sans protection':
-    'non protege, pas protege, sans preservatif, sans capote, sans se proteger, sans nous proteger, unprotected, without protection, without a condom, without condom, no condom',
+    'non protege, sans rien, ejacule en moi, joui dedans, came inside, pas protege, sans preservatif, sans capote, sans se proteger, sans nous proteger, unprotected, without protection, without a condom, without condom, no condom',
   preservatif: 'capote, condom, rubber',
   dechire: 'craque, eclate, perce, pete, troue, burst, broke, broken, tore, torn, split, ripped',
   contraception:
     'contraceptif, contraceptive, planning familial, planification familiale, pf, espacer les naissances, family planning, birth control, child spacing',
-  'eviter grossesse':
-    'pas tomber enceinte, not get pregnant, not to get pregnant, not want to get pregnant',
+  'eviter grossesse contraception': `pas tomber enceinte, pas prendre grossesse, pas etre enceinte,
+    eviter de tomber enceinte, not get pregnant, not to get pregnant, not want to get pregnant,
+    avoid getting pregnant`,
   pilule: 'pillule, pill',
   'pilule lendemain': 'norlevo, postinor, pregnon, lydia, plan b, morning after',
   implant: 'jadelle, implanon, nexplanon, norplant, batonnet, rod',
   injection: 'piqure, injectable, depo, provera, sayana, shot, jab',
-  sterilet: 'diu, iud, coil',
+  sterilet: 'diu, appareil, spirale, iud, coil, loop',
   retrait: 'se retire, withdrawal, pull out, pulled out, withdraw',
-  oubli: 'oublie, saute, forgot, forget, forgotten, missed, skipped, skip',
+  oubli: 'oublie, saute, pas pris, did not take, forgot, forget, forgotten, missed, skipped, skip',
   sterile: 'sterilite, infertile, infertilite, infertility, barren',
   'difficulte concevoir': `arrive pas a tomber enceinte, arrive pas a avoir, arrivons pas a avoir, ne tombe pas enceinte, cherche un enfant,
+    toujours pas d enfant, toujours pas enceinte, still no baby, still no child, no child yet,
     can not get pregnant, not getting pregnant, trying for a baby, trying to get pregnant`,
-  concevoir: 'conceive',
+  'concevoir fertile': 'concevoir, conceive',
   poids: 'grossir, grossit, grossi, maigrir, weight, fat',
   'effet secondaire': 'side effect, effet indesirable',
 
@@ -62,10 +64,17 @@ export const SYNONYMS: Record<string, string> = {
   brulure: 'brule, burn, sting',
   paludisme: 'palu, malaria',
   fievre: 'corps chaud, corps est chaud, corps chauffe, fever, body is hot, hot body',
-  vaccin: 'vaccinate, vaccinated, immunisation, immunization',
+  vaccin: 'bcg, penta, vaccinate, vaccinated, immunisation, immunization',
 
   // Pregnancy and birth
-  grossesse: 'enceinte, tomber enceinte, pregnant, pregnancy, get belle',
+  grossesse: 'enceinte, pregnant, pregnancy, expecting, get belle',
+  'grossesse fertile':
+    'tomber enceinte, get pregnant, getting pregnant, become pregnant, fall pregnant',
+  'test grossesse': `si je suis enceinte, qu on est enceinte, si on est enceinte, suis je enceinte, if i am pregnant,
+    am i pregnant, could i be pregnant`,
+  'signe travail accouchement':
+    'vais accoucher, accouchement commence, accouchement est proche, baby is coming',
+  labour: 'labor',
   prenatal: 'cpn, pesee, antenatal, anc',
   consultation: 'visite, checkup, check up',
   echographie: 'echo, ultrasound, scan',
@@ -76,7 +85,8 @@ export const SYNONYMS: Record<string, string> = {
   cesarienne: 'caesarean, cesarean, c est section',
   terme: 'date prevue, due date',
   avortement: `avorter, ivg, faire partir la grossesse, faire partir ma grossesse, faire partir une grossesse, gater la grossesse, gater ma grossesse, enlever la grossesse, abortion, abort`,
-  'fausse couche': 'perdu ma grossesse, miscarriage, miscarry, miscarried, lost my pregnancy',
+  'fausse couche':
+    'perdu ma grossesse, miscarriage, miscarry, miscarried, lost my pregnancy, lose my pregnancy, lost the pregnancy',
   'grossesse prevue': 'grossesse non desiree, unwanted pregnancy, unplanned pregnancy',
   anemie: 'manque de sang, anaemia, anemia',
   saignement: 'sang, bleed, bled, blood',
@@ -87,7 +97,7 @@ export const SYNONYMS: Record<string, string> = {
   manger: 'aliment, alimentation, nourriture, repas, eat, eating, food, diet, meal',
 
   // Babies
-  bebe: 'nourrisson, baby, infant, pikin',
+  bebe: 'nourrisson, mon enfant, my child, baby, infant, pikin, month old, week old',
   'bebe nouveau': 'nouveau ne, newborn, new born',
   allaitement:
     'donner le sein, teter, tetee, lait maternel, breastfeed, breastfeeding, breast feed, breast milk',
@@ -96,14 +106,23 @@ export const SYNONYMS: Record<string, string> = {
 
   // Feelings, rights and general words
   douleur: 'mal, maux, douloureux, douloureuse, crampe, pain, painful, hurt, ache, sore',
+  ventre: 'tummy, belly, stomach, abdomen, abdominal',
+  fatigue: 'epuisee, tired, tiredness, exhausted',
+  jeune: 'ado, adolescent, mineur, youth, young, teen, teenager, underage',
+  partenaire: 'copain, copine, conjoint, partner, boyfriend, girlfriend',
+  'centre sante': 'hopital, clinique, dispensaire, hospital, clinic, health centre, health center',
+  loi: 'legal, illegal, law',
+  sport: 'exercice, exercise',
+  dormir: 'dort, dors, sommeil, sleep',
+  commencer: 'debut, debuter, start, begin',
   soulager: 'calmer, relieve, relief, ease',
   triste: 'tristesse, deprime, depression, blues, sad, sadness, depressed',
   deuil: 'chagrin, grief, grieve, mourn',
-  mort: 'decede, deces, died, dead, death',
+  mort: 'decede, deces, mort ne, stillborn, stillbirth, died, dead, death',
   viol: 'rape, raped, agression sexuelle, sexual assault',
   consentement: 'dire non, say no, saying no',
   excision: 'excise, mutilation genitale, mgf, fgm, genital cutting, female circumcision',
-  mariage: 'marier, marie, epouser, marriage, marry, married',
+  mariage: 'marier, marie, epouser, dot, dowry, bride price, marriage, marry, married',
   confidentiel: 'confidentialite, secret, discret, confidential, secretly',
   laver: 'lave, nettoyer, baigner, bain, wash, clean, bath',
   eviter: 'prevenir, empecher, prevent, avoid',

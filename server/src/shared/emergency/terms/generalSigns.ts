@@ -6,70 +6,83 @@ import { FAILING, NEGATION } from './qualifiers.ts';
 export const BODY = matchTerms('corps, corp, cor, peau, front, body, bodi, skin, forehead');
 
 export const SHAKING = matchTerms(`
-  trembl*, secou|secoue*|secousse*, raid*, saccad*, spasm*, crisp*, tressaut*,
-  shak*, shook, jerk*, twitch*, stiff*, rigid*
+  trembl*, secou|secoue*|secousse*, raid*, saccad*, spasm*, crisp*, tressaut*, shak*, shook, jerk*,
+  twitch*, stiff*, rigid*
 `);
 
 export const CONVULSION = matchAny(
   matchTerms(`
-    convuls*, eclamp*, preeclamp*, epilep*, pique*|fait|faire|fais|eu|a une|des|la|sa crise*,
-    pique*|fait|en crise*, revuls*, yeux .. retourn*|tourn*|roul*|renvers*|blancs|haut|fixe*|chavir*, regard fixe|vide, mousse|ecume .. bouche,
-    bave .. mousse, mord* .. langue, machoire .. bloque*|serre*,
-    seizure*, seizing, is|was|started|keeps fitting, had|having|has|have|getting|got|get fits, had|having|has|threw a fit,
-    eye* .. roll*|turn* back|up, eye* .. rolling|rolled, roll* .. eyes, foam*|froth* .. mouth, jaw .. lock*
+    dents serrees, serre les dents, convuls*, eclamp*, preeclamp*, epilep*,
+    pique*|fait|faire|fais|eu|a une|des|la|sa crise*, pique*|fait|en crise*, revuls*,
+    yeux .. retourn*|tourn*|roul*|renvers*|blancs|haut|fixe*|chavir*, regard fixe|vide,
+    mousse|ecume .. bouche, bave .. mousse, mord* .. langue, machoire .. bloque*|serre*, seizure*,
+    seizing, is|was|started|keeps fitting, had|having|has|have|getting|got|get fits,
+    had|having|has|threw a fit, eye* .. roll*|turn* back|up, eye* .. rolling|rolled, roll* .. eyes,
+    foam*|froth* .. mouth, jaw .. lock*, foaming, frothing
   `),
   matchNear(
     SHAKING,
     matchAny(
       BODY,
-      matchTerms(
-        'partout, bras, membres, terre, tombe*, all over, arms, limbs, fell, floor, ground, uncontroll*',
-      ),
+      matchTerms(`
+        partout, bras, membres, terre, tombe*, all over, arms, limbs, fell, floor, ground,
+        uncontroll*
+      `),
     ),
   ),
 );
 
 export const UNCONSCIOUSNESS = matchAny(
   matchTerms(`
-    evanoui*, inconscient*, inanime*, inerte, coma, syncope*, perd*|perte|sans .. connaissance|conscience,
-    dans les pommes|vapes, fait|eu un malaise, effondr*, ecroul*, ne repond|parle|reagit plus,
-    faint|faints and|.|when|today|twice, i|she|he|don|to|feel|feeling|wan faint, fainted, fainting, unconscious*, unresponsive,
-    pass|passed|passing|blacked|blacking|knocked out, blackout*, collaps*, lifeless, lost|losing|loss .. consciousness
+    evanoui*, inconscient*, inanime*, inerte, coma, syncope*,
+    perd*|perte|sans .. connaissance|conscience, dans les pommes|vapes, fait|eu un malaise,
+    effondr*, ecroul*, ne repond|parle|reagit plus, faint|faints and|.|when|today|twice,
+    i|she|he|don|to|feel|feeling|wan faint, fainted, fainting, unconscious*, unresponsive,
+    pass|passed|passing|blacked|blacking|knocked out, blackout*, collaps*, lifeless,
+    lost|losing|loss .. consciousness
   `),
   matchTerms(`
-    se reveille|reveil pas|plus, pas|plus .. le|la|se reveiller, difficile|dur|impossible|mal .. reveiller, reagit pas|plus,
-    elle|et ne repond|parle pas, she .. not|no talking|answering|talk|answer, not|no|never .. wake|waking|rouse, hard|difficult|unable to wake, not responding|respond|reacting
+    failli tomber|evanouir, terre .. bouge pas|plus, elle .. ouvre pas|plus .. yeux,
+    se reveille|reveil pas|plus, pas|plus .. le|la|se reveiller,
+    difficile|dur|impossible|mal .. reveiller, reagit pas|plus, elle|et ne repond|parle pas,
+    she .. not|no talking|answering|talk|answer, not|no|never .. wake|waking|rouse,
+    hard|difficult|unable to wake, not responding|respond|reacting, reconnait pas|plus|personne,
+    vais tomber .|dans, not recogni* me|us|anyone
   `),
 );
 
-const BREATH = matchTerms('respir*, souffle, breath*');
+const BREATH = matchTerms('mon|son air, respir*, souffle, breath*');
 
 export const BREATHING_DIFFICULTY = matchAny(
   matchNear(
     BREATH,
     matchAny(
       FAILING,
-      matchTerms(`mal, vite, rapide*, fort, court*, coupe*, manque, bizarre*, bruit*, siffl*, cherche, dur,
-        fast*, quick*, rapid*, short*, hard, heavy, heavily, out of, noisy, strange*, funny, fight*, problem*, catch, labored|laboured`),
+      matchTerms(`
+        mal, vite, rapide*, fort, court*, coupe*, manque, bizarre*, bruit*, siffl*, cherche, dur,
+        fast*, quick*, rapid*, short*, hard, heavy, heavily, out of, noisy, strange*, funny, fight*,
+        problem*, catch, labored|laboured, wrong, sounds, pause*, tire
+      `),
     ),
     3,
   ),
   matchTerms(`
     etouff*, suffoc*, suffoq*, essouffl*, halet*, asphyx*, manque d air, air .. manque|passe|rentre,
-    levres|langue .. bleu*|violet*, gorge .. gonfl*|serre*,
-    breathless*, gasp*, chok*, wheez*, panting, not .. enough|get air, lips|tongue .. blue|purple, throat .. swollen|closing
+    levres|langue .. bleu*|violet*, gorge .. gonfl*|serre*, breathless*, gasp*, chok*, wheez*,
+    panting, not .. enough|get air, lips|tongue .. blue|purple, throat .. swollen|closing
   `),
 );
 
-export const HOT = matchTerms(
-  'chaud|chaude, chauff*, brulant*, bouillant*, en|du|le feu, hot, burning, boiling, fire',
-);
+export const HOT = matchTerms(`
+  chaud|chaude, chauff*, brulant*, bouillant*, en|du|le feu, hot, burning, boiling, fire
+`);
 
 const ANY_FEVER = matchAny(
   matchTerms(`
-    fievr*, febril*, frisson*, grelott*, suis|est .. brulant*|bouillant*, je|elle|il chauffe, a|ai|fait de la temperature,
-    38|39|40|41|42 degre*, 38|39|40|41|42 c est, 38|39|40|41 . 1|2|3|4|5|6|7|8|9,
-    fever*, feva, chills, shiver*, burning up, has|have|running a temperature
+    claque* des dents, chaud et .. froid, hot and cold, fievr*, febril*, frisson*, grelott*,
+    suis|est .. brulant*|bouillant*, je|elle|il chauffe, a|ai|fait de la temperature,
+    38|39|40|41|42 degre*, 38|39|40|41|42 c est, 38|39|40|41 . 1|2|3|4|5|6|7|8|9, fever*, feva,
+    chills, shiver*, burning up, has|have|running a temperature, running|high temperature
   `),
   matchNear(BODY, HOT, 4),
   matchNear(
@@ -87,20 +100,22 @@ const SIDE_EFFECT_QUESTION = matchUnless(
 export const FEVER = matchUnless(ANY_FEVER, SIDE_EFFECT_QUESTION);
 
 export const WEAKNESS = matchTerms(`
-  vertige*, etourdi*, tete .. tourne, tout tourne, faible*, affaibli*, pale, paleur, sans force*, pas|plus de|la force*,
-  pas|plus .. debout|lever, sueurs froides, coeur bat .. vite|fort, palpitation*,
-  dizz*, lighthead*, light headed, spinning, weak*, no strength|power, not|no .. stand, not get up|out, cold sweat*,
-  heart .. racing|fast|pounding, eye|eyes|head dey turn*
+  vertige*, etourdi*, tete .. tourne, tout tourne, faible*, affaibli*, pale, paleur, sans force*,
+  pas|plus de|la force*, pas|plus .. debout|lever, sueurs froides, coeur bat .. vite|fort,
+  palpitation*, dizz*, lighthead*, light headed, spinning, weak*, no strength|power,
+  not|no .. stand, not get up|out, cold sweat*, heart .. racing|fast|pounding,
+  eye|eyes|head dey turn*
 `);
 
 export const VISION_TROUBLE = matchAny(
   matchNear(
-    matchTerms(
-      'vois, voi, voit, voir, vue, vision, yeux, see, seeing, sees, sight, eyesight, eye, eyes',
-    ),
     matchTerms(`
-      flou*, trouble*, brouill*, double, etoile*, mouche*, points, eclair*, lumiere*, noir, sombre, voile*, taches, baisse,
-      star*, spots, dots, flash*, lights, sparkl*, dark, dim, cloudy, foggy, hazy, fuzzy
+      vois, voi, voit, voir, vue, vision, yeux, see, seeing, sees, sight, eyesight, eye, eyes
+    `),
+    matchTerms(`
+      flou*, trouble*, brouill*, double, etoile*, mouche*, points, eclair*, lumiere*, noir, sombre,
+      voile*, taches, baisse, star*, spots, dots, flash*, lights, sparkl*, dark, dim, cloudy, foggy,
+      hazy, fuzzy, zigzag*, lines, floaters, shadows
     `),
     3,
   ),
@@ -109,26 +124,29 @@ export const VISION_TROUBLE = matchAny(
     NEGATION,
     1,
   ),
-  matchTerms(
-    'vois|voit pas|plus bien|clair*|rien, vois|voit mal, tout .. flou, blur*, flashing lights',
-  ),
+  matchTerms(`
+    mouches|etoiles|points|voile .. devant .. yeux, vois|voit pas|plus bien|clair*|rien,
+    vois|voit mal, tout .. flou, blur*, flashing lights
+  `),
 );
 
 export const SWELLING = matchTerms(`
-  gonfl*, enfl|enfle*, bouffi*, oedem*, double de volume, swell*, swollen, swole, puff*, edema
+  a|ont double, gonfl*, enfl|enfle*, bouffi*, oedem*, double de volume, swell*, swollen, swole,
+  puff*, edema
 `);
 
 export const SWOLLEN_FACE_OR_HANDS = matchNear(
   SWELLING,
-  matchTerms(
-    'visage, figure, main|mains, doigt*, yeux, paupiere*, partout, tout .. corps, face, hand|hands, finger*, eyes, all over, whole body',
-  ),
+  matchTerms(`
+    visage, figure, main|mains, doigt*, yeux, paupiere*, partout, tout .. corps, face, hand|hands,
+    finger*, eyes, all over, whole body
+  `),
 );
 
 const CALL_FOR_HELP = matchTerms(`
-  au secours, sos, c est une urgence, . urgence ., ambulance, en train de mourir, elle|il va mourir, je meurs, se meurt,
-  sens|crois .. vais mourir, sauvez, entre la vie et la mort,
-  is an emergency, . emergency ., am|is|dey dying, save her|him|me, think|feel .. going to die, she|he|e wan|go die
+  au secours, sos, c est une urgence, . urgence ., ambulance, en train de mourir, elle|il va mourir,
+  je meurs, se meurt, sens|crois .. vais mourir, sauvez, entre la vie et la mort, is an emergency,
+  . emergency ., am|is|dey dying, save her|him|me, think|feel .. going to die, she|he|e wan|go die
 `);
 
 export const GENERAL_DANGER_SIGN = matchAny(
@@ -140,7 +158,12 @@ export const GENERAL_DANGER_SIGN = matchAny(
   SWOLLEN_FACE_OR_HANDS,
   matchAll(
     VISION_TROUBLE,
-    matchAny(HEADACHE, WEAKNESS, SWELLING, matchTerms('flou*, trouble*, blur*')),
+    matchAny(
+      HEADACHE,
+      WEAKNESS,
+      SWELLING,
+      matchTerms('flou*, trouble*, blur*, mouches, etoiles, stars, flash*, spots'),
+    ),
   ),
   CALL_FOR_HELP,
 );

@@ -5,29 +5,33 @@ import { HOT, SHAKING, SWELLING, VISION_TROUBLE, WEAKNESS } from './generalSigns
 import { ABDOMINAL_PAIN, HEADACHE, PAIN, SEVERE_HEADACHE } from './pain.ts';
 import { EXTREME, NEGATION, SEVERE } from './qualifiers.ts';
 
-export const VOMITING = matchTerms('vomi*, gerbe*, rend|rends|rejette tout, throw*|threw up, puk*');
+export const VOMITING = matchTerms(
+  'vomi*, gerbe*, rend|rends|rejette tout, throw*|threw up, puk*, being sick',
+);
 
 export const SEVERE_VOMITING = matchAny(
   matchNear(
     VOMITING,
     matchAny(
       SEVERE,
-      matchTerms(
-        'tout, meme .. eau, # fois|times, depuis # jours, everything, even water, for #|days',
-      ),
+      matchTerms(`
+        tout, meme .. eau, # fois|times, depuis # jours, everything, even water, for #|days,
+        since # days
+      `),
     ),
     4,
   ),
   matchTerms(`
-    garde|garder|retiens .. rien, rien .. garder|avaler, rien ne reste|passe, meme l eau, rend|rends|rejette tout, deshydrat*,
-    not|unable|nothing .. keep*|hold*|stay* .. down, nothing stays, dehydrat*
+    garde|garder|retiens .. rien, rien .. garder|avaler, rien ne reste|passe, meme l eau,
+    rend|rends|rejette tout, deshydrat*, not|unable|nothing .. keep*|hold*|stay* .. down,
+    nothing stays, dehydrat*, comes|coming back up|out, tout ressort
   `),
 );
 
 export const INFECTION = matchTerms(`
-  pus, purulent*, pue|puent|puant*, sent|sentent .. mauvais|fort, mauvaise* odeur*, odeur .. forte|bizarre|mauvaise,
-  malodorant*, nauseabond*, pourri*, infecte*, suint*,
-  smell*, stink*, foul, offensive, bad odour|odor, rotten, infected, ooz*, septic, sepsis
+  pus, purulent*, pue|puent|puant*, sent|sentent .. mauvais|fort, mauvaise* odeur*,
+  odeur .. forte|bizarre|mauvaise, malodorant*, nauseabond*, pourri*, infecte*, suint*, smell*,
+  stink*, foul, offensive, bad odour|odor, rotten, infected, ooz*, septic, sepsis
 `);
 
 export const WOMB_INFECTION = matchAny(
@@ -49,9 +53,9 @@ const LEG_CLOT = matchNear(
 const HIGH_BLOOD_PRESSURE = matchAny(
   matchNear(
     matchTerms('tension, blood pressure, bp'),
-    matchTerms(
-      'elevee, haute, forte, monte*, 14|15|16|17|18|19|140|150|160|170|180|190|200, high, up',
-    ),
+    matchTerms(`
+      elevee, haute, forte, monte*, 14|15|16|17|18|19|140|150|160|170|180|190|200, high, up
+    `),
     3,
   ),
   matchTerms('bourdonn*, oreilles .. siffl*, ears .. ringing, ringing .. ears'),
@@ -69,8 +73,11 @@ export const MATERNAL_DANGER_SIGN = matchAny(
   matchNear(matchAny(PAIN, SWELLING), EXTREME),
   matchNear(WEAKNESS, SEVERE, 2),
   matchTerms(`
-    pas|plus .. debout|lever, tres|gravement malade, sens|va tres mal, ai|a|fais le|un palu*, extra uterine, est|suis toute froide|pale|blanche, cold and sweaty|pale|clammy, ectopi*, delir*, confus|confuse, n importe quoi,
-    not|no .. stand, not get up|out, very|seriously sick|ill|unwell, have|has|got malaria, she .. confused, talking nonsense
+    tout tourne, room .. spinning, pas|plus .. debout|lever, tres|gravement malade,
+    sens|va tres mal, ai|a|fais le|un palu*, extra uterine, est|suis toute froide|pale|blanche,
+    cold and sweaty|pale|clammy, ectopi*, delir*, confus|confuse, n importe quoi, not|no .. stand,
+    not get up|out, very|seriously sick|ill|unwell, have|has|got malaria, she .. confused,
+    talking nonsense, soak* through, traverse* .. pagne*|matelas
   `),
 );
 
@@ -85,16 +92,18 @@ export const POSTPARTUM_SIGN = matchAny(
     4,
   ),
   matchNear(
-    matchTerms(
-      'plaie, cicatrice, suture*, les|mes points, couture, episio*, wound, scar, stitch*, incision',
-    ),
+    matchTerms(`
+      plaie, cicatrice, suture*, les|mes points, couture, episio*, wound, scar, stitch*, incision,
+      the cut, operation
+    `),
     matchAny(
       INFECTION,
       SWELLING,
-      matchTerms(
-        'ouvert*, ouvr*, rouvert*, lache*, saute*, coule, rouge, open*, burst*, apart, leak*, red',
-      ),
+      matchTerms(`
+        ouvert*, ouvr*, rouvert*, lache*, saute*, coule, rouge, open*, burst*, apart, leak*, red
+      `),
     ),
     7,
   ),
+  matchAll(matchTerms('reste .. pas sorti*'), matchTerms('bebe, accouch*')),
 );

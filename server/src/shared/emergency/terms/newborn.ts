@@ -7,7 +7,6 @@ import {
   matchTerms,
   matchUnless,
 } from '../concept.ts';
-import { UNEXPLAINED_ALARM } from './alarm.ts';
 import { BLEEDING } from './bleeding.ts';
 import {
   BODY,
@@ -29,21 +28,25 @@ const CHILD = matchAny(matchOutside(BABY, POSTPARTUM), matchTerms('il, he, his')
 const CHILD_OR_BODY = matchAny(
   CHILD,
   BODY,
-  matchTerms(
-    'elle, she, yeux, visage, main*, pied*, paume*, plante*, levres, eye*, face, hands, feet, palm*, sole*, lips, touch*',
-  ),
+  matchTerms(`
+    elle, she, yeux, visage, main*, pied*, paume*, plante*, levres, eye*, face, hands, feet, palm*,
+    sole*, lips, touch*, one is
+  `),
 );
 
 const FEEDING = matchTerms(`
-  tete|teter|tette|tetter|tetee|tetait, suce*, le|mon|au|du sein, prend .. sein, boit, boire, mange|manger, biberon, nourrir, avale*, rien prendre|pris, prend rien,
-  feed*, fed, breastfeed*, breastfed, suck*, latch*, nurse, nursing, eat|eats|eating|eaten, drink*, the|my|take|taking breast, take*|taking .. milk, chop
+  prend|prendre .. lait, tete|teter|tette|tetter|tetee|tetait, suce*, le|mon|au|du sein,
+  prend .. sein, boit, boire, mange|manger, nourrir, avale*, rien prendre|pris, prend rien, feed*,
+  fed, breastfeed*, breastfed, suck*, latch*, nurse, nursing, eat|eats|eating|eaten, drink*,
+  the|my|take|taking breast, take*|taking .. milk, chop
 `);
 
 /** The mother's own choices and milk supply, as opposed to a baby who cannot feed. */
 const FEEDING_CHOICE = matchTerms(`
-  je|on .. pas|plus .. manger|boire, pas assez de lait, sevr*, arrete d allaiter, ne pas manger|boire, en plus du,
-  i|to|should stop .. breastfeed*|feed*|nursing, i stopped, i not eat|drink, i .. not .. eat|drink, enough milk, wean*,
-  legume*, bouillie, puree, solid*, vegetable*, porridge
+  je|on .. pas|plus .. manger|boire, pas assez de lait, sevr*, arrete d allaiter,
+  ne pas manger|boire, en plus du, i|to|should stop .. breastfeed*|feed*|nursing, i stopped,
+  i not eat|drink, i .. not .. eat|drink, enough milk, wean*, legume*, bouillie, puree, solid*,
+  vegetable*, porridge
 `);
 
 const NOT_FEEDING = matchAny(
@@ -55,9 +58,11 @@ const NOT_FEEDING = matchAny(
     ),
     FEEDING_CHOICE,
   ),
-  matchTerms(
-    'ne tete plus|pas, refus*|reject*|rejet* .. sein|lait|teter|breast|milk, is|has not|stopped feeding|sucking|breastfeeding',
-  ),
+  matchTerms(`
+    prend|veut plus|pas .. lait|sein, ne tete plus|pas,
+    refus*|reject*|rejet* .. sein|lait|teter|breast|milk,
+    is|has not|stopped feeding|sucking|breastfeeding, only fed, une seule tetee
+  `),
 );
 
 const ABNORMAL_COLOR = matchAny(
@@ -65,9 +70,10 @@ const ABNORMAL_COLOR = matchAny(
   matchNear(
     CHILD_OR_BODY,
     matchOutside(
-      matchTerms(
-        'jaun*, bleu*, violet*, violace*, gris*, pale, yellow*, orange, blue, bluish, purple, grey, gray',
-      ),
+      matchTerms(`
+        jaun*, bleu*, violet*, violace*, gris*, pale, yellow*, orange, blue, bluish, purple, grey,
+        gray
+      `),
       matchNear(matchTerms('selles, caca, lait, poo*, stool*, milk'), matchTerms('jaun*, yellow*')),
     ),
   ),
@@ -78,9 +84,10 @@ const ABNORMAL_TEMPERATURE = matchNear(
   matchOutside(
     matchAny(
       HOT,
-      matchTerms(
-        'froid|froide|froids|froides, glace*, gele*, refroidi*, hypotherm*, 34|35 degre*, cold, freezing, ice, icy',
-      ),
+      matchTerms(`
+        frais|fraiche, froid|froide|froids|froides, glace*, gele*, refroidi*, hypotherm*,
+        34|35 degre*, cold, freezing, ice, icy
+      `),
     ),
     matchTerms('au chaud, du|le froid, a|the cold, it is|gets cold|hot'),
   ),
@@ -89,21 +96,24 @@ const ABNORMAL_TEMPERATURE = matchNear(
 const LETHARGY = matchNear(
   CHILD_OR_BODY,
   matchTerms(`
-    mou, molle, flasque, faible, amorphe, somnolent*, letharg*, sans force*, chiffon, ne pleure|crie plus|pas, pas crie|pleure,
-    ne fait que dormir, dort trop, just lies|lying|lays, only sleep*, sleep* too much, floppy, limp, weak, drowsy, listless, too|very|unusually sleepy, rag doll, not|no cry|crying|cried|active
+    mou, molle, flasque, faible, amorphe, somnolent*, letharg*, sans force*, chiffon,
+    ne pleure|crie plus|pas, pas crie|pleure, ne fait que dormir, dort trop, just lies|lying|lays,
+    only sleep*, sleep* too much, floppy, limp, weak, drowsy, listless, too|very|unusually sleepy,
+    rag doll, not|no cry|crying|cried|active
   `),
 );
 
 const LABOURED_BREATHING = matchAny(
   matchNear(
     matchTerms('poitrine, cotes, thorax, chest, ribs'),
-    matchTerms(
-      'creus*, rentre*, enfonc*, tire*, pull*, sink*, suck*, draw*, cav*, go|goes|going in|inside|inward*',
-    ),
+    matchTerms(`
+      creus*, rentre*, enfonc*, tire*, pull*, sink*, suck*, draw*, cav*,
+      go|goes|going in|inside|inward*
+    `),
   ),
-  matchTerms(
-    'tirage, geint, geign*, gemi*, narines .. batt*, indrawing, grunt*, nostrils .. flar*',
-  ),
+  matchTerms(`
+    tirage, geint, geign*, gemi*, narines .. batt*, indrawing, grunt*, nostrils .. flar*
+  `),
 );
 
 const DEHYDRATION = matchAny(
@@ -115,10 +125,11 @@ const DEHYDRATION = matchAny(
     matchNear(ABDOMEN, matchAny(SWELLING, matchTerms('dur, ballonne, hard'))),
     matchAny(VOMITING, BORN_BABY),
   ),
-  matchNear(VOMITING, matchTerms('vert*, jet, green, projectile')),
-  matchTerms(
-    'diarr*, diare*, pas|plus .. pipi|urine, urine pas|plus, no wet, not .. urinat*|peed|urine, watery stool*, purging',
-  ),
+  matchNear(VOMITING, matchTerms('chie*, selles liquides, vert*, jet, green, projectile')),
+  matchTerms(`
+    diarr*, diare*, pas|plus .. pipi|urine, urine pas|plus, no wet, not .. urinat*|peed|urine,
+    watery stool*, purging
+  `),
 );
 
 export const CORD_INFECTION = matchNear(
@@ -154,5 +165,12 @@ export const NEWBORN_SIGN = matchAny(
     7,
   ),
   matchAll(matchAny(FEVER, CONVULSION, BREATHING_DIFFICULTY), BORN_BABY),
-  matchUnless(matchAny(UNCONSCIOUSNESS, UNEXPLAINED_ALARM), POSTPARTUM),
+  matchUnless(UNCONSCIOUSNESS, POSTPARTUM),
+  matchSequence(
+    CHILD,
+    matchTerms(`
+    est tombe|tombee, fell, dropped, pus, brule, ebouillante, burnt, burned, scalded
+  `),
+    7,
+  ),
 );

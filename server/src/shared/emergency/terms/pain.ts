@@ -3,13 +3,13 @@ import { EXTREME, MILD, SEVERE } from './qualifiers.ts';
 import { EXPECTED_BLEEDING } from './situations.ts';
 
 export const PAIN = matchTerms(`
-  mal, maux, douleur*, douloureu*, souffr*, crampe*, tord*, lance|lancinant*,
-  pain, pains, painful, paining, hurt*, ache*, aching, cramp*, sore, tender, agony, killing me
+  mal, maux, douleur*, douloureu*, souffr*, crampe*, tord*, lance|lancinant*, pain, pains, painful,
+  paining, hurt*, ache*, aching, cramp*, sore, tender, agony, killing me
 `);
 
 export const ABDOMEN = matchTerms(`
-  ventre, abdom*, estomac, uterus, pelvi*, sous les cotes, d un .. cote, cote droit|gauche,
-  belly, belle, stomach, tummy, womb, under .. ribs, one|right|left side
+  ventre, abdom*, estomac, uterus, pelvi*, sous les cotes, d un .. cote, cote droit|gauche, belly,
+  belle, stomach, tummy, womb, under .. ribs, one|right|left side
 `);
 
 const HEAD = matchTerms('tete, crane, head');
@@ -42,7 +42,12 @@ export const SEVERE_HEADACHE = matchAny(
 export const CHEST_PAIN = matchUnless(
   matchNear(
     matchTerms('poitrine, thora*, chest'),
-    matchAny(PAIN, matchTerms('serre*, oppress*, poids, ecras*, tight*, pressure, heavy, crush*')),
+    matchAny(
+      PAIN,
+      matchTerms(`
+      point, pique*, barre, serre*, oppress*, poids, ecras*, tight*, pressure, heavy, crush*
+    `),
+    ),
   ),
   // In French, "poitrine" also means breasts.
   matchAny(EXPECTED_BLEEDING, matchTerms('pousse*, grossi*, soutien gorge')),

@@ -1,9 +1,9 @@
 // Who a message is about. A sign that is harmless for one person is an emergency for another.
-import { matchAny, matchContext, matchOutside, matchTerms } from '../concept.ts';
+import { matchAny, matchContext, matchOutside, matchTerms, type Concept } from '../concept.ts';
 
 const POSSIBLE_PREGNANCY = matchTerms(`
-  tomber|etre enceinte, eviter .. grossesse, risque de grossesse,
-  get|getting|become|fall pregnant, avoid|prevent .. pregnancy
+  tomber|etre enceinte, eviter .. grossesse, risque de grossesse, get|getting|become|fall pregnant,
+  avoid|prevent .. pregnancy
 `);
 
 export const PREGNANT = matchContext(
@@ -11,35 +11,47 @@ export const PREGNANT = matchContext(
     matchOutside(matchTerms('enceinte, grossesse, pregnan*'), POSSIBLE_PREGNANCY),
     matchTerms(`
       suis|est tomber enceinte, pense|crois|peut etre enceinte, trimest*, foetus, foetal*, gestante,
-      a|du|le|mon terme, en etat, # sa, suis|est|qu a|au .. mois|semaine*, grosse de #, ventre de # mois, # e|eme|ieme|em mois|semaine,
+      a|du|le|mon terme, en etat, # sa, suis|est|qu a|au .. mois|semaine*, grosse de #,
+      ventre de # mois, # e|eme|ieme|em mois|semaine,
       troisieme|quatrieme|cinquieme|sixieme|septieme|huitieme|neuvieme|dernier mois,
-      attend* un|des bebe|enfant|jumeaux, bebe|enfant .. dans mon|le|son ventre, test .. positi*, positive test, at # weeks, na # months,
-      . # mois|semaines|months|weeks et|and|.|je|j|i|my, . a|at # mois|semaines|months|weeks, only # weeks|months .|and,
-      expecting, fetus, fetal, unborn, due date, am due, am|is # weeks|months and|.|now|today|with|but, am # weeks|months,
+      attend* un|des bebe|enfant|jumeaux, bebe|enfant .. dans mon|le|son ventre, test .. positi*,
+      positive test, at # weeks, na # months, . # mois|semaines|months|weeks et|and|.|je|j|i|my,
+      . a|at # mois|semaines|months|weeks, only # weeks|months .|and, expecting, fetus, fetal,
+      unborn, due date, am due, am|is # weeks|months and|.|now|today|with|but, am # weeks|months,
       am only|just # weeks|months, weeks|months gone|along, # th|rd|nd month|week,
-      get|carry|with belle, in|inside my|the|her womb, baby|pikin in|inside|for my belly|belle|stomach|tummy
+      get|carry|with belle, in|inside my|the|her womb,
+      baby|pikin in|inside|for my belly|belle|stomach|tummy, with child, one|baby inside,
+      j ai # mois, am # months, not due, belle .. # months
     `),
   ),
 );
 
+export const TRACKED_PREGNANCY: Concept = ({ isPregnant }) =>
+  isPregnant ? [{ start: 0, end: 0 }] : [];
+
 export const POSTPARTUM = matchContext(
   matchTerms(`
-    accouche|accouchee|accouchement, ai|a|d accoucher, cesari*, post partum, postpartum, postnatal*,
-    donne naissance, mis au monde, apres|depuis la naissance, eu mon|un|son bebe, episio*, lochi*,
-    jeune|nouvelle maman|mere, suites de couches, sortie de .. maternite, ai|a fait l|un|mon enfant, baby came|arrived, nourrice,
-    gave|given|giving|give|after|since birth, after|since the birth, childbirth, deliver*, caesar*, cesar*,
-    c est section, csection, cs, had my|a|her|the baby, had twins, new mother|mum|mom, put to bed,
-    i|she|wife|just|don born
+    a|ai fait bebe, after baby, born pikin, eu le bebe, accouche|accouchee|accouchement,
+    ai|a|d accoucher, cesari*, post partum, postpartum, postnatal*, donne naissance, mis au monde,
+    apres|depuis la naissance, eu mon|un|son bebe, episio*, lochi*, jeune|nouvelle maman|mere,
+    suites de couches, sortie de .. maternite, ai|a fait l|un|mon enfant, baby came|arrived,
+    nourrice, gave|given|giving|give|after|since birth, after|since the birth, childbirth, deliver*,
+    caesar*, cesar*, c est section, csection, cs, had my|a|her|the baby, had twins,
+    new mother|mum|mom, put to bed, i|she|wife|just|don born
   `),
 );
 
 export const ABORTION = matchContext(
   matchTerms(`
-    avort*, ivg, curet*, fausse|fause|fosse couche*, misoprostol, cytotec, miso, mifepristone,
-    partir|passer|couler|tomber|sauter la|ma|sa|cette|une grossesse, faire|fait partir|passer|couler|tomber le|l|ca,
+    essaye|tente|voulu .. enlever|gater ., wash* my|her womb, remove the|my|her baby,
+    ai|a fait partir|passer, pour enlever|gater .|et|mais|ca, d c est, avort*, ivg, curet*,
+    fausse|fause|fosse couche*, misoprostol, cytotec, miso, mifepristone,
+    partir|passer|couler|tomber|sauter la|ma|sa|cette|une grossesse,
+    faire|fait partir|passer|couler|tomber le|l|ca,
     gat*|enlev*|interromp*|interruption|perdu|perdre|evacu*|debarrass*|arreter|supprim* .. grossesse,
-    gate|gater|enleve|enlever le|mon|son ventre, grossesse .. gate*|coule|partie, perdu le|mon|son bebe,
-    abort*, miscarr*, termination, lost|losing the|my|her baby, get rid of it, d and c est,
+    gate|gater|enleve|enlever le|mon|son ventre, grossesse .. gate*|coule|partie,
+    perdu le|mon|son bebe, abort*, miscarr*, termination, lost|losing the|my|her baby,
+    get rid of it, d and c est,
     terminat*|end|ended|ending|remov*|flush*|spoil*|lost|rid|commot|comot .. pregnancy|belle,
     rid of the|this|my baby
   `),
@@ -48,30 +60,41 @@ export const ABORTION = matchContext(
 /** Wording that only fits a child who is already born. */
 export const BORN_BABY = matchContext(
   matchTerms(`
-    nouveau|nouveaux|nouvo ne|nee|nes, nouveaune, nourrisson*, est ne|nee, ne|nee hier|ce|avant|aujourd,
-    ne|nee il y a, vient de naitre, bebe|enfant|fils|fille|garcon|petit|petite de|d|a #|un|une jour*|semaine*|mois,
-    premature, tete|teter|tette pas|plus, de|a|pas|plus teter, fontanel*,
-    newborn*, new born, neonat*, infant, day|days|week|weeks|month|months old, was born,
-    baby|boy|girl|son|daughter|. born, elle|il|bebe a # jours|semaines, not|stopped feeding|sucking|breastfeeding
+    nouveau|nouveaux|nouvo ne|nee|nes, nouveaune, nourrisson*, est ne|nee,
+    ne|nee hier|ce|avant|aujourd, ne|nee il y a, vient de naitre,
+    bebe|enfant|fils|fille|garcon|petit|petite de|d|a #|un|une jour*|semaine*|mois, premature,
+    tete|teter|tette pas|plus, de|a|pas|plus teter, fontanel*, newborn*, new born, neonat*, infant,
+    day|days|week|weeks|month|months old, was born, baby|boy|girl|son|daughter|. born,
+    elle|il|bebe a # jours|semaines, not|stopped feeding|sucking|breastfeeding, new baby,
+    naissance il|elle, were born
   `),
 );
 
 export const NEW_MOTHER = matchAny(
   POSTPARTUM,
   matchContext(
-    matchTerms(
-      'bebe a|de #|un|une jour*|semaine*, day|days|week|weeks old, j allaite, am breastfeeding',
-    ),
+    matchTerms(`
+      depuis que bebe est ne, bebe a|de #|un|une jour*|semaine*, day|days|week|weeks old, j allaite,
+      am breastfeeding
+    `),
   ),
 );
+
+/** Tells a mother's own sign from her baby's, in a message that names both. */
+export const OWN_COMPLAINT = matchTerms(`
+  moi j|je, j ai .. mal|fievre|corps, je saigne, mon|ma mollet|jambe|tete|poitrine|ventre|corps,
+  i .. breathe|bleeding, my calf|leg|head|chest|belly|body, new mum|mom|mother
+`);
 
 export const BABY = matchAny(
   BORN_BABY,
   matchContext(
     matchTerms(`
-      bebe, enfant, lenfant, mon|son|notre fils|garcon, ma|sa|notre fille|fillette, jumeau*, jumelle*,
-      du petit, de la petite, le|la|mon|ma petit|petite a|est|ne|n|respire|refuse|vomit|chauffe|tremble|dort|pleure,
-      baby, child, pikin, pickin, my|her|our son|daughter|boy|girl, little one, twin*, toddler, kid
+      bebe, enfant, lenfant, mon|son|notre fils|garcon, ma|sa|notre fille|fillette, jumeau*,
+      jumelle*, du petit, de la petite,
+      le|la|mon|ma petit|petite a|est|ne|n|respire|refuse|vomit|chauffe|tremble|dort|pleure, baby,
+      child, pikin, pickin, my|her|our son|daughter|boy|girl, little one, twin*, toddler, kid,
+      . le|la petit|petite
     `),
   ),
 );
@@ -79,9 +102,10 @@ export const BABY = matchAny(
 /** Situations in which some bleeding or cramping is expected. */
 export const EXPECTED_BLEEDING = matchContext(
   matchTerms(`
-    regle*, menstru*, cycle*, ovul*, pilule*, implant*, sterilet, diu, inject*, piqure*, contracepti*,
-    planning, depo, jadelle, sayana, norlevo, postinor, premiere fois, rapport*, vierge*, virgin*, hymen,
-    period*, menses, pill, pills, iud, coil, first time, sex, intercourse, spotting, puberte, puberty,
-    laver|enlever|nettoyer .. tache*, wash*|remov*|clean* .. stain*, stain* out
+    tache ma|mon|mes, normalement, regle*, menstru*, cycle*, ovul*, pilule*, implant*, sterilet,
+    diu, inject*, piqure*, contracepti*, planning, depo, jadelle, sayana, norlevo, postinor,
+    premiere fois, rapport*, vierge*, virgin*, hymen, period*, menses, pill, pills, iud, coil,
+    first time, sex, intercourse, spotting, puberte, puberty, laver|enlever|nettoyer .. tache*,
+    wash*|remov*|clean* .. stain*, stain* out
   `),
 );

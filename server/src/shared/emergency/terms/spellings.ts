@@ -22,4 +22,6 @@ export const LOOK_ALIKE_WORDS = `
   painted fasted selling smelling spelling seller server several beach breach tables tablettes
   comprises compris comprise contraception contraceptions fissions poitiers mollo breaking
   fewer heaven cordons nourrissons nombre liquider village virage accroche accouchee
+  attouchement attouchements absente absentes prennent semen brulent apporte apportez sweating
+  adresse address addresses prenant saigon
 `;
