@@ -31,3 +31,23 @@ export function buildVisit(fields = {}) {
     ...fields,
   };
 }
+
+/** Three days old on the tests' start date. */
+export function buildChild(fields = {}) {
+  return {
+    id: crypto.randomUUID(),
+    birthId: crypto.randomUUID(),
+    birthOrder: 1,
+    birthDate: '2027-03-19',
+    country: 'TG',
+    name: 'Kodjo',
+    ...fields,
+  };
+}
+
+export function buildTwins(fields = {}) {
+  const birthId = crypto.randomUUID();
+  return ['Akoko', 'Akoélé'].map((name, index) =>
+    buildChild({ birthId, birthOrder: index + 1, name, ...fields }),
+  );
+}

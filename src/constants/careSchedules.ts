@@ -1,3 +1,5 @@
+import type { Country } from '@shared/profile';
+
 /** Time since the start of a schedule. The units add up. */
 export interface ScheduleOffset {
   months?: number;
@@ -5,7 +7,12 @@ export interface ScheduleOffset {
   days?: number;
 }
 
-export type ContactName = `prenatalWeek${12 | 20 | 26 | 30 | 34 | 36 | 38 | 40}`;
+export type ContactName =
+  | `prenatalWeek${12 | 20 | 26 | 30 | 34 | 36 | 38 | 40}`
+  | `postnatal${'Day1' | 'Day3' | 'Week1' | 'Week6'}`
+  | 'vaccinationBirth'
+  | `vaccinationWeek${6 | 10 | 14}`
+  | `vaccinationMonth${2 | 3 | 4 | 9 | 15}`;
 
 export interface ContactDefinition {
   name: ContactName;
@@ -36,4 +43,38 @@ export const PRENATAL_SCHEDULE: CareSchedule = {
     { name: 'prenatalWeek40', target: { weeks: 40 } },
   ],
   end: { weeks: MAX_PREGNANCY_WEEKS },
+};
+
+/** Starts on the day of birth. */
+export const POSTNATAL_SCHEDULE: CareSchedule = {
+  contacts: [
+    { name: 'postnatalDay1', target: { days: 0 } },
+    { name: 'postnatalDay3', target: { days: 2 } },
+    { name: 'postnatalWeek1', target: { weeks: 1 } },
+    { name: 'postnatalWeek6', target: { weeks: 6 } },
+  ],
+  end: { weeks: 12 },
+};
+
+const AT_BIRTH: ContactDefinition = { name: 'vaccinationBirth', target: { days: 0 } };
+const AT_9_MONTHS: ContactDefinition = { name: 'vaccinationMonth9', target: { months: 9 } };
+const AT_15_MONTHS: ContactDefinition = { name: 'vaccinationMonth15', target: { months: 15 } };
+const SERIES_BY_WEEK: ContactDefinition[] = [
+  { name: 'vaccinationWeek6', target: { weeks: 6 } },
+  { name: 'vaccinationWeek10', target: { weeks: 10 } },
+  { name: 'vaccinationWeek14', target: { weeks: 14 } },
+];
+const SERIES_BY_MONTH: ContactDefinition[] = [
+  { name: 'vaccinationMonth2', target: { months: 2 } },
+  { name: 'vaccinationMonth3', target: { months: 3 } },
+  { name: 'vaccinationMonth4', target: { months: 4 } },
+];
+const VACCINATION_END: ScheduleOffset = { months: 24 };
+
+/** Each starts on the day of birth. A contact number names the same visit in every country. */
+export const VACCINATION_SCHEDULES: Record<Country, CareSchedule> = {
+  BJ: { contacts: [AT_BIRTH, ...SERIES_BY_WEEK, AT_9_MONTHS], end: VACCINATION_END },
+  BF: { contacts: [AT_BIRTH, ...SERIES_BY_MONTH, AT_9_MONTHS, AT_15_MONTHS], end: VACCINATION_END },
+  CI: { contacts: [AT_BIRTH, ...SERIES_BY_WEEK, AT_9_MONTHS, AT_15_MONTHS], end: VACCINATION_END },
+  TG: { contacts: [AT_BIRTH, ...SERIES_BY_WEEK, AT_9_MONTHS, AT_15_MONTHS], end: VACCINATION_END },
 };

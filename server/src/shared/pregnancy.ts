@@ -4,6 +4,7 @@ export const PREGNANCY_END_REASONS = ['birth', 'loss', 'other'] as const;
 export type BloodGroup = (typeof BLOOD_GROUPS)[number];
 export type PregnancyEndReason = (typeof PREGNANCY_END_REASONS)[number];
 
+export const MAX_CHILD_NAME_LENGTH = 40;
 export const MAX_VISIT_PLACE_LENGTH = 80;
 export const MAX_VISIT_NOTE_LENGTH = 500;
 

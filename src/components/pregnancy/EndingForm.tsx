@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
+import { BabiesCard } from '@/components/baby/BabiesCard';
 import { Card } from '@/components/Card';
 import { ChoiceGroup } from '@/components/Chip';
 import { DateField } from '@/components/DateField';
@@ -42,6 +43,9 @@ export function EndingForm({ pregnancy }: { pregnancy: Pregnancy }): ReactElemen
             onChange={(endedDate) => updateDraft({ endedDate })}
           />
         </Card>
+      )}
+      {draft.endedReason === 'birth' && (
+        <BabiesCard babies={draft.babies} onChange={(babies) => updateDraft({ babies })} />
       )}
       <AppText variant="secondary" isCentered>
         {t('pregnancy.ending.hint')}

@@ -1,7 +1,9 @@
 import type { PregnancyEndReason } from '@shared/pregnancy';
+import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/Button';
 import { BackHeader } from '@/components/Header';
 import type { IllustrationComponent } from '@/components/illustrations/Canvas';
 import { MotherAndBaby } from '@/components/illustrations/pregnancy/MotherAndBaby';
@@ -24,10 +26,28 @@ const ILLUSTRATIONS: Record<PregnancyEndReason, IllustrationComponent> = {
   other: SheaBranch,
 };
 
+function BirthLinks(): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  return (
+    <>
+      <Button
+        icon="heart"
+        label={t('baby.open')}
+        onPress={() => router.dismissTo('/tracking?section=baby')}
+      />
+      <DangerSignsLink group="newborn" />
+      <DangerSignsLink group="mother" />
+    </>
+  );
+}
+
 export function OutcomeScreen({ pregnancy }: { pregnancy: EndedPregnancy }): ReactElement {
   const { t } = useTranslation();
   const { records } = useAccount();
-  const reopening = useAction(() => records.applyChanges(planPregnancyReopening(pregnancy)));
+  const reopening = useAction(() =>
+    records.applyChanges(planPregnancyReopening(records.getState(), pregnancy)),
+  );
   const reason = pregnancy.endedReason ?? 'other';
 
   return (
@@ -37,12 +57,12 @@ export function OutcomeScreen({ pregnancy }: { pregnancy: EndedPregnancy }): Rea
         title={t(`pregnancy.outcomes.${reason}.title`)}
         message={t(`pregnancy.outcomes.${reason}.message`)}
       />
-      {reason === 'birth' ? <DangerSignsLink group="mother" /> : <AftercareCards />}
+      {reason === 'birth' ? <BirthLinks /> : <AftercareCards />}
       <ConfirmationButton
         icon="rotate-ccw"
         label={t('pregnancy.reopening.action')}
         question={t('pregnancy.reopening.question')}
-        message={t('pregnancy.reopening.message')}
+        message={t(`pregnancy.reopening.${reason === 'birth' ? 'birthMessage' : 'message'}`)}
         confirmLabel={t('pregnancy.reopening.confirm')}
         onConfirm={reopening.run}
       />

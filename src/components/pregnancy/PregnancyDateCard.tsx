@@ -47,8 +47,8 @@ export function PregnancyDateCard({ form }: { form: DraftForm<PregnancyDraft> })
         <Notice
           accent="primary"
           icon="heart"
-          title={t('pregnancy.dueDate', { date: formatFullDate(getDueDate(lmpDate)) })}
-          text={t('pregnancy.form.preview', { count: getGestationalAge(lmpDate, today).weeks })}
+          text={t('pregnancy.dueDate', { date: formatFullDate(getDueDate(lmpDate)) })}
+          title={t('pregnancy.form.preview', { count: getGestationalAge(lmpDate, today).weeks })}
         />
       )}
     </Card>

@@ -24,7 +24,7 @@ export function PregnancySummary({ pregnancy }: { pregnancy: Pregnancy }): React
       : {
           count: age.weeks,
           headline: t('pregnancy.units.weeks', { count: age.weeks }),
-          detail: age.days > 0 ? t('pregnancy.remainders.days', { count: age.days }) : undefined,
+          remainingDays: age.days,
         };
 
   return (

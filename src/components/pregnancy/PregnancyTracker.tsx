@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Card, RowCard } from '@/components/Card';
 import { IconCircle } from '@/components/Icon';
+import { MotherAndBaby } from '@/components/illustrations/pregnancy/MotherAndBaby';
 import { OilLamp } from '@/components/illustrations/pregnancy/OilLamp';
 import { PregnantWoman } from '@/components/illustrations/PregnantWoman';
 import { ListRow } from '@/components/ListRow';
@@ -68,8 +69,8 @@ export function PregnancyTracker(): ReactElement {
           <StartPregnancyButton />
         </StatusView>
       </Card>
-      {endedPregnancy && (
-        <RowCard>
+      <RowCard>
+        {endedPregnancy ? (
           <ListRow
             leading={<IconCircle name="flag" accent="warning" />}
             title={t('pregnancy.previous.title')}
@@ -78,8 +79,15 @@ export function PregnancyTracker(): ReactElement {
             })}
             onPress={() => router.push('/pregnancy/end')}
           />
-        </RowCard>
-      )}
+        ) : (
+          <ListRow
+            leading={<MotherAndBaby size={56} />}
+            title={t('baby.prompt.title')}
+            subtitle={t('baby.prompt.subtitle')}
+            onPress={() => router.setParams({ section: 'baby' })}
+          />
+        )}
+      </RowCard>
     </>
   );
 }

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -12,7 +13,8 @@ interface AgeHeadlineProps {
   /** Shown in the accent color before `headline`, which is then its unit. */
   count?: number;
   headline: string;
-  detail?: string;
+  /** The days beyond a `count` of weeks. */
+  remainingDays?: number;
   caption: string;
   illustration: IllustrationComponent;
 }
@@ -22,10 +24,11 @@ export function AgeHeadline({
   overline,
   count,
   headline,
-  detail,
+  remainingDays = 0,
   caption,
   illustration: Picture,
 }: AgeHeadlineProps): ReactElement {
+  const { t } = useTranslation();
   const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   return (
     <View style={styles.row}>
@@ -41,7 +44,9 @@ export function AgeHeadline({
           )}
           {headline}
         </AppText>
-        {detail ? <AppText>{detail}</AppText> : null}
+        {remainingDays > 0 && (
+          <AppText>{t('pregnancy.remainingDays', { count: remainingDays })}</AppText>
+        )}
         <AppText variant="secondary" style={styles.caption}>
           {caption}
         </AppText>

@@ -11,6 +11,7 @@ import { TextField } from '@/components/TextField';
 import { FormScreen } from '@/components/tracking/FormScreen';
 import { useSettings } from '@/hooks/useRecords';
 import { useVisitForm } from '@/hooks/visits/useVisitForm';
+import { getChildName } from '@/lib/baby/childNames';
 import type { CarePlan, Contact } from '@/lib/visits/carePlan';
 
 function ContactDescription({ contact }: { contact: Contact }): ReactElement {
@@ -32,13 +33,14 @@ export function VisitForm({ plan, entryKey }: { plan: CarePlan; entryKey?: strin
   const { isTrackingEnabled, remindVisits } = useSettings('preferences');
   const form = useVisitForm(plan, entryKey);
   const { draft, contact, visit, updateDraft } = form;
+  const kindName = t(`visits.kinds.${plan.scope.kind}.name`);
   const reminderHint = t(
     `visits.form.${isTrackingEnabled && remindVisits ? 'remindersOn' : 'remindersOff'}`,
   );
 
   return (
     <FormScreen
-      overline={t(`visits.kinds.${plan.scope.kind}.name`)}
+      overline={plan.child ? `${kindName} · ${getChildName(t, plan.child)}` : kindName}
       title={contact ? t(`visits.contacts.${contact.name}.title`) : t('visits.additional')}
       form={form}
     >

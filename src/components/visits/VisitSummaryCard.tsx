@@ -8,6 +8,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { SPACING } from '@/constants/theme';
 import { useToday } from '@/hooks/useNow';
+import { getChildName } from '@/lib/baby/childNames';
 import { getTimelineHref, type CarePlan } from '@/lib/visits/carePlan';
 import { buildTimeline, countContacts, selectSummaryEntries } from '@/lib/visits/timeline';
 
@@ -19,12 +20,13 @@ export function VisitSummaryCard({ plan }: { plan: CarePlan }): ReactElement {
   const entries = buildTimeline(plan, useToday());
   const { doneCount, totalCount } = countContacts(entries);
   const { kind } = plan.scope;
+  const title = t(`visits.kinds.${kind}.title`);
 
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
         <AppText variant="heading" role="heading">
-          {t(`visits.kinds.${kind}.title`)}
+          {plan.child?.isMultipleBirth ? `${title} · ${getChildName(t, plan.child)}` : title}
         </AppText>
         {doneCount > 0 && (
           <AppText variant="secondary" style={styles.progress}>
@@ -35,6 +37,7 @@ export function VisitSummaryCard({ plan }: { plan: CarePlan }): ReactElement {
       {selectSummaryEntries(entries).map((entry) => (
         <TimelineRow key={entry.key} plan={plan} entry={entry} />
       ))}
+      {plan.child && <AppText variant="secondary">{t('visits.bookletDecides')}</AppText>}
       <Button
         variant="text"
         label={t(`visits.kinds.${kind}.showAll`)}

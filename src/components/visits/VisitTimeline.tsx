@@ -14,8 +14,9 @@ import { Screen } from '@/components/Screen';
 import { SPACING } from '@/constants/theme';
 import { useToday } from '@/hooks/useNow';
 import { useOpenVisitForm } from '@/hooks/visits/useOpenVisitForm';
+import { getChildName } from '@/lib/baby/childNames';
 import type { CarePlan } from '@/lib/visits/carePlan';
-import { buildTimeline, type TimelineEntry } from '@/lib/visits/timeline';
+import { buildTimeline, isPendingEntry, type TimelineEntry } from '@/lib/visits/timeline';
 
 import { TimelineRow } from './TimelineRow';
 
@@ -55,15 +56,21 @@ export function VisitTimeline({ plan }: { plan: CarePlan }): ReactElement {
   const entries = buildTimeline(plan, useToday());
   const elapsedEntries = entries.filter(({ status }) => status === 'elapsed');
   const shownEntries = entries.filter(({ status }) => status !== 'elapsed');
-  const isLateStart = elapsedEntries.length > 0 && !plan.visits.some(({ done }) => done);
   const { kind } = plan.scope;
+  // A later check-up replaces a missed one, but a missed vaccine must still be given.
+  const needsCatchUp = kind === 'vaccination' || !plan.visits.some(({ done }) => done);
 
   return (
     <Screen
-      header={<BackHeader title={t(`visits.kinds.${kind}.title`)} />}
+      header={
+        <BackHeader
+          overline={plan.child && getChildName(t, plan.child)}
+          title={t(`visits.kinds.${kind}.title`)}
+        />
+      }
       footer={<Button icon="plus" label={t('visits.add')} onPress={() => openVisitForm()} />}
     >
-      {isLateStart && (
+      {elapsedEntries.length > 0 && needsCatchUp && (
         <Notice accent="primary" icon="heart" text={t(`visits.kinds.${kind}.lateStart`)} />
       )}
       {elapsedEntries.length > 0 && <ElapsedContacts plan={plan} entries={elapsedEntries} />}
@@ -80,7 +87,7 @@ export function VisitTimeline({ plan }: { plan: CarePlan }): ReactElement {
           ))}
         </Card>
       )}
-      {entries.some(({ status }) => status === 'planned') && <PermissionNotice />}
+      {entries.some(isPendingEntry) && <PermissionNotice />}
       <AppText variant="secondary" isCentered>
         {t(`visits.kinds.${kind}.footnote`)}
       </AppText>

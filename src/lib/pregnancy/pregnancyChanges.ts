@@ -1,3 +1,5 @@
+import { findBirth } from '../baby/births';
+import { planChildDeletion, planChildWrites, type BirthDetails } from '../baby/childChanges';
 import { listEntities, type RecordChange, type RecordSnapshot } from '../sync/records';
 import { selectVisits } from '../visits/visit';
 import {
@@ -29,27 +31,39 @@ export function planConflictResolution(
   ];
 }
 
-export type PregnancyEnding = Pick<EndedPregnancy, 'endedReason' | 'endedDate'>;
+/** `country` and `babies` apply only when `endedReason` is `birth`. */
+export type PregnancyEnding = Pick<EndedPregnancy, 'endedReason' | 'endedDate'> &
+  Omit<BirthDetails, 'birthDate'>;
 
 /** Also merges an unresolved duplicate, which would otherwise become the active pregnancy. */
 export function planPregnancyEnding(
   records: RecordSnapshot,
   pregnancy: Pregnancy,
-  { endedReason, endedDate }: PregnancyEnding,
+  { endedReason, endedDate, ...birth }: PregnancyEnding,
 ): RecordChange[] {
-  return planConflictResolution(
-    { ...pregnancy, status: 'ended', endedReason, endedDate },
-    listActivePregnancies(listEntities(records, 'pregnancy')),
-  );
+  const endedPregnancy: Pregnancy = { ...pregnancy, status: 'ended', endedReason, endedDate };
+  const activePregnancies = listActivePregnancies(listEntities(records, 'pregnancy'));
+  return [
+    ...planConflictResolution(endedPregnancy, activePregnancies),
+    ...(endedReason === 'birth'
+      ? planChildWrites(pregnancy.id, { ...birth, birthDate: endedDate })
+      : []),
+  ];
 }
 
-export function planPregnancyReopening(pregnancy: Pregnancy): RecordChange[] {
+/** Undoes an ending, and deletes the children that it created. */
+export function planPregnancyReopening(
+  records: RecordSnapshot,
+  pregnancy: Pregnancy,
+): RecordChange[] {
+  const birth = findBirth(records, pregnancy.id);
   return [
     {
       type: 'pregnancy',
       id: pregnancy.id,
       data: { ...pregnancy, status: 'active', endedReason: null, endedDate: null },
     },
+    ...(birth ? planChildDeletion(records, birth, birth.children) : []),
   ];
 }
 

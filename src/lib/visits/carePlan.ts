@@ -1,5 +1,6 @@
 import type { CareSchedule, ContactName, ScheduleOffset } from '@/constants/careSchedules';
 
+import type { Child } from '../baby/births';
 import { addDays, addMonths, DAYS_PER_WEEK, type CalendarDate } from '../dates';
 import type { Visit, VisitScope } from './visit';
 
@@ -24,6 +25,8 @@ export interface CarePlan extends DatedSchedule {
   scope: VisitScope;
   /** Earliest first. */
   visits: Visit[];
+  /** Set on a vaccination plan. */
+  child?: Child;
 }
 
 function addOffset(

@@ -2,7 +2,7 @@ import type * as fr from '../fr/pregnancy';
 import { pregnancyWeeks } from './pregnancyWeeks';
 
 export const pregnancy: typeof fr.pregnancy = {
-  sections: { cycle: 'Cycle', pregnancy: 'Pregnancy' },
+  sections: { cycle: 'Cycle', pregnancy: 'Pregnancy', baby: 'Baby' },
   trackingOff: {
     message: 'Tracking is off: it does not show on Home and sends no reminders.',
     action: 'Turn tracking on',
@@ -24,8 +24,18 @@ export const pregnancy: typeof fr.pregnancy = {
   correctDates: 'Correct my dates',
   summary: { dueDate: 'Baby due\non {{date}}', pastDue: 'Past the due date' },
   trimesters: { first: '1st trimester', second: '2nd trimester', third: '3rd trimester' },
-  units: { weeks_one: 'week', weeks_other: 'weeks' },
-  remainders: { days_one: 'and {{count}} day', days_other: 'and {{count}} days' },
+  units: {
+    days_one: 'day',
+    days_other: 'days',
+    weeks_one: 'week',
+    weeks_other: 'weeks',
+    months_one: 'month',
+    months_other: 'months',
+    years_one: 'year',
+    years_other: 'years',
+  },
+  remainingDays_one: 'and {{count}} day',
+  remainingDays_other: 'and {{count}} days',
   bloodGroup: {
     label: 'Blood group',
     selfReported: '{{bloodGroup}} · self-reported',
@@ -37,8 +47,8 @@ export const pregnancy: typeof fr.pregnancy = {
     title: 'My pregnancy',
     dateSource: 'Which date do you know?',
     missingDate: 'Choose a date.',
-    preview_one: 'You are {{count}} week pregnant.',
-    preview_other: 'You are {{count}} weeks pregnant.',
+    preview_one: '{{count}} week pregnant',
+    preview_other: '{{count}} weeks pregnant',
     lmpDate: {
       choice: 'Last period',
       label: 'First day of your last period',
@@ -111,9 +121,11 @@ export const pregnancy: typeof fr.pregnancy = {
     talkHint: 'A health worker can listen, whenever you wish.',
   },
   reopening: {
-    action: 'This is a mistake',
+    action: 'Undo the end of tracking',
     question: 'Resume tracking this pregnancy?',
     message: 'You will get back your dates, your visits and their reminders.',
+    birthMessage:
+      'You will get back your dates and your prenatal visits. Your baby’s record, visits and notes will be erased.',
     confirm: 'Yes, resume',
   },
   weekly: {

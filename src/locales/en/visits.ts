@@ -38,6 +38,8 @@ export const visits: typeof fr.visits = {
   progress: '{{doneCount}} of {{totalCount}}',
   markDone: 'I have been',
   markedDone: 'Visit marked as done',
+  catchUpReminder: 'A vaccination to catch up on?',
+  bookletDecides: 'The child’s health booklet decides the dates.',
   elapsed: { title: 'Been before?', subtitle: 'Add the visits from your booklet.' },
   status: {
     done: 'done',
@@ -106,6 +108,61 @@ export const visits: typeof fr.visits = {
     prenatalWeek40: {
       title: 'Visit 8',
       description: 'At 40 weeks. A last check. If the baby is not born, come back at 41 weeks.',
+    },
+    postnatalDay1: {
+      title: 'Visit 1',
+      description:
+        'Within 24 hours. Your bleeding and blood pressure. Your baby’s breathing, warmth and feeding.',
+    },
+    postnatalDay3: {
+      title: 'Visit 2',
+      description:
+        '2 to 3 days after the birth. Your baby’s cord, skin colour and feeding. Your bleeding and temperature.',
+    },
+    postnatalWeek1: {
+      title: 'Visit 3',
+      description:
+        '7 to 14 days after the birth. Your baby’s weight, breastfeeding, your healing and your mood.',
+    },
+    postnatalWeek6: {
+      title: 'Visit 4',
+      description: 'At 6 weeks. A check for you and your baby. You can talk about contraception.',
+    },
+    vaccinationBirth: {
+      title: 'At birth',
+      description: 'The first vaccines, at the maternity ward or in the days after.',
+    },
+    vaccinationWeek6: {
+      title: 'At 6 weeks',
+      description: 'The first of three visits. Bring your baby’s booklet.',
+    },
+    vaccinationWeek10: {
+      title: 'At 10 weeks',
+      description: 'The second of the three visits. Ask for the date of the next one.',
+    },
+    vaccinationWeek14: {
+      title: 'At 14 weeks',
+      description: 'The third visit, which completes this series of vaccines.',
+    },
+    vaccinationMonth2: {
+      title: 'At 2 months',
+      description: 'The first of three visits. Bring your baby’s booklet.',
+    },
+    vaccinationMonth3: {
+      title: 'At 3 months',
+      description: 'The second of the three visits. Ask for the date of the next one.',
+    },
+    vaccinationMonth4: {
+      title: 'At 4 months',
+      description: 'The third visit, which completes this series of vaccines.',
+    },
+    vaccinationMonth9: {
+      title: 'At 9 months',
+      description: 'New vaccines. Have your baby weighed too.',
+    },
+    vaccinationMonth15: {
+      title: 'At 15 months',
+      description: 'The vaccines of the second year. Ask whether any is missing.',
     },
   },
 };

@@ -1,1 +1,50 @@
-export const baby = {};
+export const baby = {
+  unnamed: 'Bébé',
+  numbered: 'Bébé {{birthOrder}}',
+  nameList: '{{first}} et {{last}}',
+  children: 'Mes enfants',
+  firstDay: 'Bienvenue !',
+  birthDate: 'Naissance\nle {{date}}',
+  open: 'Voir le suivi de bébé',
+  postnatalHistory: 'Mes visites après la naissance',
+  learn: 'Conseils pour vous et bébé',
+  edit: 'Modifier le prénom ou la date',
+  addAnother: 'Ajouter un autre enfant',
+  prompt: { title: 'Bébé est déjà né ?', subtitle: 'Suivez ses visites et ses vaccins.' },
+  empty: {
+    title: 'Vous et votre bébé',
+    message: 'Ses visites, ses vaccins et les signes à surveiller, même sans réseau.',
+    action: 'Ajouter mon bébé',
+  },
+  fertility: {
+    title: 'Espacer les naissances',
+    message:
+      'Une nouvelle grossesse est possible avant le retour des règles, même si vous allaitez. Il existe des contraceptions qui ne gênent pas l’allaitement.',
+    book: 'En parler à un soignant',
+  },
+  form: {
+    addTitle: 'Ajouter un enfant',
+    editTitle: 'La naissance',
+    count: 'Un bébé, ou des jumeaux ?',
+    babies_one: '{{count}} bébé',
+    babies_other: '{{count}} bébés',
+    name: 'Prénom (facultatif)',
+    numberedName: 'Prénom du bébé {{birthOrder}} (facultatif)',
+    namePlaceholder: 'Maintenant ou plus tard',
+    country: 'Pays des vaccinations',
+    countryHint: 'Les dates conseillées changent d’un pays à l’autre.',
+    endsPregnancy: 'Enregistrer cette naissance terminera le suivi de votre grossesse.',
+    errors: {
+      missing: 'Choisissez le jour de la naissance.',
+      future: 'Cette date n’est pas encore arrivée.',
+      beforePregnancy: 'Cette date est avant le début de la grossesse.',
+      tooOld: 'Ce suivi est fait pour les enfants jusqu’à 5 ans. Vérifiez l’année.',
+    },
+  },
+  deletion: {
+    action: 'Retirer {{name}} du suivi',
+    question: 'Retirer {{name}} du suivi ?',
+    message: 'Ses rappels s’arrêteront. Ses visites et leurs notes seront effacées pour de bon.',
+    confirm: 'Oui, retirer',
+  },
+};

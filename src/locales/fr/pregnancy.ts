@@ -1,7 +1,7 @@
 import { pregnancyWeeks } from './pregnancyWeeks';
 
 export const pregnancy = {
-  sections: { cycle: 'Cycle', pregnancy: 'Grossesse' },
+  sections: { cycle: 'Cycle', pregnancy: 'Grossesse', baby: 'Bébé' },
   trackingOff: {
     message: 'Le suivi est désactivé : il ne s’affiche pas à l’accueil et n’envoie pas de rappel.',
     action: 'Activer le suivi',
@@ -23,8 +23,18 @@ export const pregnancy = {
   correctDates: 'Corriger mes dates',
   summary: { dueDate: 'Naissance prévue\nle {{date}}', pastDue: 'Terme dépassé' },
   trimesters: { first: '1er trimestre', second: '2e trimestre', third: '3e trimestre' },
-  units: { weeks_one: 'semaine', weeks_other: 'semaines' },
-  remainders: { days_one: 'et {{count}} jour', days_other: 'et {{count}} jours' },
+  units: {
+    days_one: 'jour',
+    days_other: 'jours',
+    weeks_one: 'semaine',
+    weeks_other: 'semaines',
+    months_one: 'mois',
+    months_other: 'mois',
+    years_one: 'an',
+    years_other: 'ans',
+  },
+  remainingDays_one: 'et {{count}} jour',
+  remainingDays_other: 'et {{count}} jours',
   bloodGroup: {
     label: 'Groupe sanguin',
     selfReported: '{{bloodGroup}} · déclaré par vous',
@@ -36,8 +46,8 @@ export const pregnancy = {
     title: 'Ma grossesse',
     dateSource: 'Quelle date connaissez-vous ?',
     missingDate: 'Choisissez une date.',
-    preview_one: 'Vous êtes à {{count}} semaine de grossesse.',
-    preview_other: 'Vous êtes à {{count}} semaines de grossesse.',
+    preview_one: '{{count}} semaine de grossesse',
+    preview_other: '{{count}} semaines de grossesse',
     lmpDate: {
       choice: 'Mes règles',
       label: 'Premier jour des dernières règles',
@@ -111,9 +121,11 @@ export const pregnancy = {
     talkHint: 'Un soignant peut vous écouter, quand vous le voudrez.',
   },
   reopening: {
-    action: 'C’est une erreur',
+    action: 'Annuler la fin du suivi',
     question: 'Reprendre le suivi de la grossesse ?',
     message: 'Vous retrouverez vos dates, vos visites et leurs rappels.',
+    birthMessage:
+      'Vous retrouverez vos dates et vos visites prénatales. Le suivi de bébé, ses visites et leurs notes seront effacés.',
     confirm: 'Oui, reprendre',
   },
   weekly: {

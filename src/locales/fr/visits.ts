@@ -37,6 +37,8 @@ export const visits = {
   progress: '{{doneCount}} sur {{totalCount}}',
   markDone: 'J’y suis allée',
   markedDone: 'Visite notée comme faite',
+  catchUpReminder: 'Une vaccination à rattraper ?',
+  bookletDecides: 'C’est le carnet de santé qui décide des dates.',
   elapsed: { title: 'Déjà allée avant ?', subtitle: 'Notez les visites de votre carnet.' },
   status: {
     done: 'faite',
@@ -109,6 +111,62 @@ export const visits = {
       title: 'Visite 8',
       description:
         'À 40 semaines. Dernier contrôle. Si bébé n’est pas né, il faut revenir à 41 semaines.',
+    },
+    postnatalDay1: {
+      title: 'Visite 1',
+      description:
+        'Dans les 24 heures. Vos saignements et votre tension. La respiration, la chaleur et les tétées de bébé.',
+    },
+    postnatalDay3: {
+      title: 'Visite 2',
+      description:
+        '2 à 3 jours après la naissance. Le cordon, la couleur de la peau et les tétées de bébé. Vos saignements et votre température.',
+    },
+    postnatalWeek1: {
+      title: 'Visite 3',
+      description:
+        '7 à 14 jours après la naissance. Le poids de bébé, l’allaitement, votre cicatrisation et votre moral.',
+    },
+    postnatalWeek6: {
+      title: 'Visite 4',
+      description:
+        'À 6 semaines. Un examen pour vous et pour bébé. Vous pouvez parler de contraception.',
+    },
+    vaccinationBirth: {
+      title: 'À la naissance',
+      description: 'Les premiers vaccins, à la maternité ou dans les jours qui suivent.',
+    },
+    vaccinationWeek6: {
+      title: 'À 6 semaines',
+      description: 'La première de trois visites. Emportez le carnet de bébé.',
+    },
+    vaccinationWeek10: {
+      title: 'À 10 semaines',
+      description: 'La deuxième des trois visites. Demandez la date de la suivante.',
+    },
+    vaccinationWeek14: {
+      title: 'À 14 semaines',
+      description: 'La troisième visite, qui complète cette série de vaccins.',
+    },
+    vaccinationMonth2: {
+      title: 'À 2 mois',
+      description: 'La première de trois visites. Emportez le carnet de bébé.',
+    },
+    vaccinationMonth3: {
+      title: 'À 3 mois',
+      description: 'La deuxième des trois visites. Demandez la date de la suivante.',
+    },
+    vaccinationMonth4: {
+      title: 'À 4 mois',
+      description: 'La troisième visite, qui complète cette série de vaccins.',
+    },
+    vaccinationMonth9: {
+      title: 'À 9 mois',
+      description: 'De nouveaux vaccins. Profitez-en pour faire peser bébé.',
+    },
+    vaccinationMonth15: {
+      title: 'À 15 mois',
+      description: 'Les vaccins de la deuxième année. Faites vérifier qu’il n’en manque aucun.',
     },
   },
 };

@@ -2,6 +2,7 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BabyTracker } from '@/components/baby/BabyTracker';
 import { CycleTracker } from '@/components/cycle/CycleTracker';
 import { MemberTabHeader } from '@/components/MemberTabHeader';
 import { PregnancyTracker } from '@/components/pregnancy/PregnancyTracker';
@@ -9,6 +10,7 @@ import { Screen } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { TrackingOffNotice } from '@/components/tracking/TrackingOffNotice';
 import { DangerAlertBanner } from '@/components/urgentHelp/DangerAlertBanner';
+import { useToday } from '@/hooks/useNow';
 import { useProfile } from '@/hooks/useProfile';
 import { useRecordSnapshot } from '@/hooks/useRecords';
 import { getTrackingSections, type TrackingSection } from '@/lib/tracking/trackingSections';
@@ -16,15 +18,18 @@ import { getTrackingSections, type TrackingSection } from '@/lib/tracking/tracki
 const TRACKERS: Record<TrackingSection, ComponentType> = {
   cycle: CycleTracker,
   pregnancy: PregnancyTracker,
+  baby: BabyTracker,
 };
 
 export default function TrackingScreen(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  const params = useLocalSearchParams<{ section?: string }>();
-  const { ageBand } = useProfile();
-  const records = useRecordSnapshot();
-  const { sections, selectedSection } = getTrackingSections(records, ageBand, params.section);
+  const { sections, selectedSection } = getTrackingSections({
+    records: useRecordSnapshot(),
+    ageBand: useProfile().ageBand,
+    today: useToday(),
+    requestedSection: useLocalSearchParams<{ section?: string }>().section,
+  });
   const Tracker = TRACKERS[selectedSection];
 
   return (

@@ -1,8 +1,15 @@
 import { z } from 'zod';
 
-import { createTextSchema, dateSchema, idSchema, instantSchema } from '../../../http/schemas.ts';
+import {
+  countrySchema,
+  createTextSchema,
+  dateSchema,
+  idSchema,
+  instantSchema,
+} from '../../../http/schemas.ts';
 import {
   BLOOD_GROUPS,
+  MAX_CHILD_NAME_LENGTH,
   MAX_VISIT_NOTE_LENGTH,
   MAX_VISIT_PLACE_LENGTH,
   PREGNANCY_END_REASONS,
@@ -29,6 +36,15 @@ export const PREGNANCY_DATA_SCHEMAS = {
     bloodGroup: z.enum(BLOOD_GROUPS).nullable(),
     /** Set on a duplicate from another device: its visits belong to the pregnancy with this id. */
     mergedIntoId: idSchema.optional(),
+  }),
+  child: z.object({
+    /** Shared by twins. It is the pregnancy's id when the birth ended a tracked pregnancy. */
+    birthId: idSchema,
+    birthOrder: z.int32().min(1),
+    birthDate: dateSchema,
+    /** Selects the vaccination schedule, which must not move when the profile's country changes. */
+    country: countrySchema,
+    name: createTextSchema(MAX_CHILD_NAME_LENGTH).nullable(),
   }),
   visit: z.discriminatedUnion('kind', [
     visitDetailsSchema.extend({ kind: z.literal('prenatal'), pregnancyId: idSchema }),
