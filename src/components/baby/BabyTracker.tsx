@@ -63,7 +63,7 @@ export function BabyTracker(): ReactElement {
           label={t('baby.children')}
           choices={births.map((option) => ({ value: option.id, label: getBirthLabel(option) }))}
           value={birth.id}
-          onChange={setSelectedBirthId}
+          onChange={(birthId) => setSelectedBirthId(birthId)}
         />
       )}
       <BirthCards birth={birth} />

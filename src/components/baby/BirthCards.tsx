@@ -16,6 +16,7 @@ import { getTimelineHref } from '@/lib/visits/carePlan';
 
 import { BabySummary } from './BabySummary';
 import { FertilityCard } from './FertilityCard';
+import { PostnatalDangerLinks } from './PostnatalDangerLinks';
 
 export function BirthCards({ birth }: { birth: Birth }): ReactElement {
   const { t } = useTranslation();
@@ -30,8 +31,7 @@ export function BirthCards({ birth }: { birth: Birth }): ReactElement {
       <Card>
         <BabySummary birth={birth} />
       </Card>
-      <DangerSignsLink group="newborn" />
-      {isPostnatalPeriod && <DangerSignsLink group="mother" />}
+      {isPostnatalPeriod ? <PostnatalDangerLinks /> : <DangerSignsLink group="newborn" />}
       {isPostnatalPeriod && <VisitSummaryCard plan={postnatalPlan} />}
       {listVaccinationPlans(records, birth).map((plan) => (
         <VisitSummaryCard key={plan.scope.ownerId} plan={plan} />

@@ -3,6 +3,7 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PostnatalDangerLinks } from '@/components/baby/PostnatalDangerLinks';
 import { Button } from '@/components/Button';
 import { BackHeader } from '@/components/Header';
 import type { IllustrationComponent } from '@/components/illustrations/Canvas';
@@ -12,7 +13,6 @@ import { SheaBranch } from '@/components/illustrations/SheaBranch';
 import { Screen } from '@/components/Screen';
 import { StatusView } from '@/components/StatusView';
 import { ConfirmationButton } from '@/components/tracking/ConfirmationButton';
-import { DangerSignsLink } from '@/components/urgentHelp/DangerSignsLink';
 import { useAction } from '@/hooks/useAction';
 import { planPregnancyReopening } from '@/lib/pregnancy/pregnancyChanges';
 import type { EndedPregnancy } from '@/lib/pregnancy/pregnancyState';
@@ -36,8 +36,7 @@ function BirthLinks(): ReactElement {
         label={t('baby.open')}
         onPress={() => router.dismissTo('/tracking?section=baby')}
       />
-      <DangerSignsLink group="newborn" />
-      <DangerSignsLink group="mother" />
+      <PostnatalDangerLinks />
     </>
   );
 }

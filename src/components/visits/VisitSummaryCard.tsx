@@ -10,7 +10,7 @@ import { SPACING } from '@/constants/theme';
 import { useToday } from '@/hooks/useNow';
 import { getChildName } from '@/lib/baby/childNames';
 import { getTimelineHref, type CarePlan } from '@/lib/visits/carePlan';
-import { buildTimeline, countContacts, selectSummaryEntries } from '@/lib/visits/timeline';
+import { buildTimeline, countDoneContacts, selectSummaryEntries } from '@/lib/visits/timeline';
 
 import { TimelineRow } from './TimelineRow';
 
@@ -18,7 +18,8 @@ export function VisitSummaryCard({ plan }: { plan: CarePlan }): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const entries = buildTimeline(plan, useToday());
-  const { doneCount, totalCount } = countContacts(entries);
+  const doneCount = countDoneContacts(entries);
+  const hasElapsedContact = entries.some(({ status }) => status === 'elapsed');
   const { kind } = plan.scope;
   const title = t(`visits.kinds.${kind}.title`);
 
@@ -30,14 +31,18 @@ export function VisitSummaryCard({ plan }: { plan: CarePlan }): ReactElement {
         </AppText>
         {doneCount > 0 && (
           <AppText variant="secondary" style={styles.progress}>
-            {t('visits.progress', { doneCount, totalCount })}
+            {t('visits.progress', { doneCount, totalCount: plan.contacts.length })}
           </AppText>
         )}
       </View>
       {selectSummaryEntries(entries).map((entry) => (
         <TimelineRow key={entry.key} plan={plan} entry={entry} />
       ))}
-      {plan.child && <AppText variant="secondary">{t('visits.bookletDecides')}</AppText>}
+      {plan.child && (
+        <AppText variant="secondary">
+          {t(hasElapsedContact ? 'visits.checkBooklet' : 'visits.bookletDecides')}
+        </AppText>
+      )}
       <Button
         variant="text"
         label={t(`visits.kinds.${kind}.showAll`)}

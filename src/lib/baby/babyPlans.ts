@@ -3,7 +3,7 @@ import { POSTNATAL_SCHEDULE, VACCINATION_SCHEDULES } from '@/constants/careSched
 import { listEntities, type RecordSnapshot } from '../sync/records';
 import { resolveSchedule, type CarePlan } from '../visits/carePlan';
 import { selectVisits } from '../visits/visit';
-import type { Birth, Child } from './births';
+import type { Birth } from './births';
 
 export function getPostnatalPlan(records: RecordSnapshot, birth: Birth): CarePlan {
   return {

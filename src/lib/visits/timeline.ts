@@ -98,13 +98,8 @@ export function selectSummaryEntries(entries: TimelineEntry[]): TimelineEntry[] 
   );
 }
 
-/** `totalCount` leaves out elapsed contacts, so a late start does not count against her. */
-export function countContacts(entries: TimelineEntry[]): { doneCount: number; totalCount: number } {
-  const countedEntries = entries.filter(({ contact, status }) => contact && status !== 'elapsed');
-  return {
-    doneCount: countedEntries.filter(({ status }) => status === 'done').length,
-    totalCount: countedEntries.length,
-  };
+export function countDoneContacts(entries: TimelineEntry[]): number {
+  return entries.filter(({ contact, status }) => contact && status === 'done').length;
 }
 
 export function canMarkDone({ status, date }: TimelineEntry, today: CalendarDate): boolean {

@@ -18,6 +18,7 @@ export const baby: typeof fr.baby = {
     message: 'Visits, vaccines and the signs to watch for, even without signal.',
     action: 'Add my baby',
   },
+  dangerSigns: { newborn: 'For baby', mother: 'For me' },
   fertility: {
     title: 'Spacing births',
     message:

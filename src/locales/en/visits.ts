@@ -40,6 +40,7 @@ export const visits: typeof fr.visits = {
   markedDone: 'Visit marked as done',
   catchUpReminder: 'A vaccination to catch up on?',
   bookletDecides: 'The child’s health booklet decides the dates.',
+  checkBooklet: 'Some past vaccinations are not recorded. Check the health booklet.',
   elapsed: { title: 'Been before?', subtitle: 'Add the visits from your booklet.' },
   status: {
     done: 'done',
@@ -142,7 +143,7 @@ export const visits: typeof fr.visits = {
     },
     vaccinationWeek14: {
       title: 'At 14 weeks',
-      description: 'The third visit, which completes this series of vaccines.',
+      description: 'The last of the three visits. Ask whether any dose is missing.',
     },
     vaccinationMonth2: {
       title: 'At 2 months',
@@ -154,7 +155,7 @@ export const visits: typeof fr.visits = {
     },
     vaccinationMonth4: {
       title: 'At 4 months',
-      description: 'The third visit, which completes this series of vaccines.',
+      description: 'The last of the three visits. Ask whether any dose is missing.',
     },
     vaccinationMonth9: {
       title: 'At 9 months',

@@ -16,6 +16,7 @@ export const baby = {
     message: 'Ses visites, ses vaccins et les signes à surveiller, même sans réseau.',
     action: 'Ajouter mon bébé',
   },
+  dangerSigns: { newborn: 'Pour bébé', mother: 'Pour moi' },
   fertility: {
     title: 'Espacer les naissances',
     message:

@@ -39,6 +39,7 @@ export const visits = {
   markedDone: 'Visite notée comme faite',
   catchUpReminder: 'Une vaccination à rattraper ?',
   bookletDecides: 'C’est le carnet de santé qui décide des dates.',
+  checkBooklet: 'Des vaccinations passées ne sont pas notées. Vérifiez le carnet de santé.',
   elapsed: { title: 'Déjà allée avant ?', subtitle: 'Notez les visites de votre carnet.' },
   status: {
     done: 'faite',
@@ -146,7 +147,7 @@ export const visits = {
     },
     vaccinationWeek14: {
       title: 'À 14 semaines',
-      description: 'La troisième visite, qui complète cette série de vaccins.',
+      description: 'La dernière des trois visites. Faites vérifier qu’il ne manque aucune dose.',
     },
     vaccinationMonth2: {
       title: 'À 2 mois',
@@ -158,7 +159,7 @@ export const visits = {
     },
     vaccinationMonth4: {
       title: 'À 4 mois',
-      description: 'La troisième visite, qui complète cette série de vaccins.',
+      description: 'La dernière des trois visites. Faites vérifier qu’il ne manque aucune dose.',
     },
     vaccinationMonth9: {
       title: 'À 9 mois',

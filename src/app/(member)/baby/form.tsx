@@ -33,14 +33,12 @@ export default function BabyFormScreen(): ReactElement {
         minCount={birth?.children.length}
         onChange={(babies) => updateDraft({ babies })}
       />
-      <Card>
-        <CountryField
-          label={t('baby.form.country')}
-          hint={t('baby.form.countryHint')}
-          value={draft.country}
-          onChange={(country) => updateDraft({ country })}
-        />
-      </Card>
+      <CountryField
+        label={t('baby.form.country')}
+        hint={t('baby.form.countryHint')}
+        value={draft.country}
+        onChange={(country) => updateDraft({ country })}
+      />
       {birth?.children.map((child) => (
         <ConfirmationButton
           key={child.id}
