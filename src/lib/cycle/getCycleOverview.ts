@@ -26,7 +26,14 @@ export interface CycleOverview {
 export function getCycleOverview(records: RecordSnapshot, today: CalendarDate): CycleOverview {
   const entries = sortPeriods(listEntities(records, 'cycleEntry'));
   const settings = getSettings(records, 'cycleSettings');
-  const input = { entries, settings, today, pregnancies: listEntities(records, 'pregnancy') };
+  // A child added directly has no pregnancy record, but the birth resets her cycle all the same.
+  const births = listEntities(records, 'child').map(({ birthDate }) => ({
+    status: 'ended' as const,
+    lmpDate: birthDate,
+    endedDate: birthDate,
+  }));
+  const pregnancies = [...listEntities(records, 'pregnancy'), ...births];
+  const input = { entries, settings, today, pregnancies };
   const prediction = predictCycle(input);
   return {
     today,
