@@ -53,7 +53,7 @@ export const learn: typeof fr.learn = {
   article: {
     readingTime: '{{minutes}}\u00a0min read',
     review: 'Reviewed by {{reviewer}} on {{date}}',
-    book: 'Book an appointment',
+    book: 'Not urgent? Book an appointment',
     related: 'Read next',
   },
   search: {

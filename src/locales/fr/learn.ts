@@ -54,7 +54,7 @@ export const learn = {
   article: {
     readingTime: '{{minutes}}\u00a0min de lecture',
     review: 'Relu par {{reviewer}} le {{date}}',
-    book: 'Prendre rendez-vous',
+    book: 'Pas urgent ? Prendre rendez-vous',
     related: 'À lire aussi',
   },
   search: {

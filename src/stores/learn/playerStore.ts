@@ -95,6 +95,20 @@ export function createPlayerStore(
     store.setState({ item: null });
   }
 
+  function findFileUri(item: MediaItem): string | undefined {
+    const download = findDownload(values.getValue(DOWNLOADS), getItemKey(item));
+    return download && files.getAccountFileUri(accountId, download.fileName);
+  }
+
+  /** An episode that was downloaded while it streamed continues from its file. */
+  function handleLostStream(item: MediaItem): void {
+    if (findFileUri(item) && isActiveStatus(store.getState().status)) {
+      startItem(item);
+    } else {
+      releaseSource('offline');
+    }
+  }
+
   function reportMediaState(state: MediaState): void {
     const { item } = store.getState();
     if (!item || !loadedUri) {
@@ -102,7 +116,7 @@ export function createPlayerStore(
     }
     const isStreamOffline = loadedUri === item.mediaUrl && !connection.getState().isConnected;
     if (isStreamOffline && (state === 'error' || state === 'buffering')) {
-      releaseSource('offline');
+      handleLostStream(item);
     } else if (state === 'ended' && isEpisode(item)) {
       setPosition(item, 0);
       stopPlayback();
@@ -133,8 +147,8 @@ export function createPlayerStore(
   }
 
   function startItem(item: MediaItem): void {
-    const download = findDownload(values.getValue(DOWNLOADS), getItemKey(item));
-    const uri = download ? files.getAccountFileUri(accountId, download.fileName) : item.mediaUrl;
+    const fileUri = findFileUri(item);
+    const uri = fileUri ?? item.mediaUrl;
     if (getItemStatus(store.getState(), item) === 'paused' && uri === loadedUri) {
       setStatus('buffering');
       audio.resume();
@@ -142,7 +156,7 @@ export function createPlayerStore(
     }
     releaseSource('idle');
     store.setState({ item });
-    if (!download && !connection.getState().isConnected) {
+    if (!fileUri && !connection.getState().isConnected) {
       setStatus('offline');
       return;
     }
@@ -175,7 +189,7 @@ export function createPlayerStore(
       const needsNetwork =
         item && loadedUri === item.mediaUrl && (!isEpisode(item) || status === 'buffering');
       if (!isConnected && needsNetwork) {
-        releaseSource('offline');
+        handleLostStream(item);
       } else if (isConnected && status === 'offline') {
         setStatus('paused');
       }

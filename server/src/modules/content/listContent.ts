@@ -10,7 +10,7 @@ import { contentItems, type ContentRow } from './tables.ts';
 
 const MAX_PAGE_ROW_COUNT = 50;
 /** Uncompressed. About 10 KB compressed, which 2G transfers inside the app's timeout. */
-export const MAX_PAGE_BYTES = 32_000;
+const MAX_PAGE_BYTES = 32_000;
 
 function isVisible(row: ContentRow, country: Country, now: Date): boolean {
   const ageMs = now.getTime() - row.publishedAt.getTime();

@@ -5,7 +5,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { SECOND_MS } from '../../shared/time.ts';
 import { contentItems } from './tables.ts';
 
-export const REVISION_CACHE_TTL_MS = 5 * SECOND_MS;
+const REVISION_CACHE_TTL_MS = 5 * SECOND_MS;
 
 const revisionCache = new WeakMap<Dependencies, { revision: number; readAtMs: number }>();
 

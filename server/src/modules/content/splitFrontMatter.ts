@@ -2,6 +2,9 @@ import matter from 'gray-matter';
 
 import { FIELD_NAMES } from './frontMatter.ts';
 
+/** YAML would read the end of `title: Episode #3` as a comment. */
+const TRUNCATED_TITLE_PATTERN = /^title: +[^'"\s].* #/im;
+
 /** The problems of one file, each as `field: description`. */
 export class ContentFileError extends Error {
   constructor(readonly problems: string[]) {
@@ -45,6 +48,9 @@ function restoreDateText(field: string, date: Date, yaml: string): string {
 /** Returns the unvalidated fields under their canonical names, without empty ones, and the body. */
 export function splitFrontMatter(bytes: Uint8Array): { fields: object; body: string } {
   const file = parseMatter(decodeText(bytes).replace(/\r\n?/g, '\n').normalize('NFC').trim());
+  if (TRUNCATED_TITLE_PATTERN.test(file.matter)) {
+    throw new ContentFileError(['title: contains "#", expected quotes around the value']);
+  }
   const fields = new Map<string, unknown>();
   for (const [key, value] of Object.entries(file.data)) {
     const field = FIELD_NAMES.find((name) => name.toLowerCase() === key.toLowerCase()) ?? key;

@@ -17,13 +17,10 @@ export function NativeStreamVideo({ uri, onStateChange }: StreamVideoProps): Rea
       onStateChange('playing');
     }
   });
-  useEventListener(player, 'playingChange', ({ isPlaying }) => {
-    if (isPlaying) {
-      onStateChange('playing');
-    } else if (player.status === 'readyToPlay') {
-      onStateChange('paused');
-    }
-  });
+  // The view has no pause control, so a player that is not playing is waiting to.
+  useEventListener(player, 'playingChange', ({ isPlaying }) =>
+    onStateChange(isPlaying ? 'playing' : 'buffering'),
+  );
   useEventListener(player, 'playToEnd', () => onStateChange('ended'));
   useEffect(() => player.play(), [player]);
 
