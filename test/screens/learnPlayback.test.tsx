@@ -111,7 +111,17 @@ describe('an episode', () => {
     expect(await screen.findByText(/Seules les émissions téléchargées/)).toBeOnTheScreen();
   });
 
-  it('stops on sign-out', async () => {
+  it('pauses when the PIN lock appears', async () => {
+const app = await playEpisode();
+await act(() => app.runtime.lock.storePin('2580'));
+const pauseSpy = jest.spyOn(app.services.audio, 'pause');
+
+await act(async () => app.runtime.lock.lockApp());
+
+expect(pauseSpy).toHaveBeenCalled();
+});
+
+it('stops on sign-out', async () => {
     const app = await playEpisode();
 
     await act(() => app.runtime.session.signOut());

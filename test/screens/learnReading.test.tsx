@@ -8,6 +8,7 @@ import { buildEndedPregnancy } from '@test/pregnancyFactories';
 import { createTestApp, tapControl, typeText } from '@test/renderApp';
 import { renderWithContent } from '@test/renderLearn';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 const ARTICLE = buildArticle();
 const OTHER_ARTICLE = buildArticle({
@@ -72,7 +73,7 @@ describe('the library', () => {
 
   it('arrives with the first connection', async () => {
     const app = await renderGuest({ network: 'offline' });
-    await screen.findByText(/Connectez-vous une fois/);
+    await screen.findByText(/Il faut du réseau la première fois/);
 
     await app.setSwitch('network', 'online');
 
@@ -163,5 +164,24 @@ describe('an announcement', () => {
     await app.saveRecord('pregnancy', buildEndedPregnancy('loss'));
 
     await waitFor(() => expect(app.services.push.listPending()).toEqual([]));
+  });
+});
+
+describe('the topics in Settings', () => {
+  it('ask for permission and schedule the announcement of the first topic', async () => {
+    const app = await renderWithContent('/learn', [buildAnnouncement()]);
+    await act(async () => router.push('/settings/notifications'));
+
+    await tapControl('IST et VIH', 'checkbox');
+
+    await waitFor(() => expect(app.services.push.listPending()).toHaveLength(1));
+  });
+
+  it('leave out pregnancy under 15', async () => {
+    await renderWithContent('/settings/notifications', [], { ageBand: '<15' });
+
+    await screen.findByRole('checkbox', { name: 'Puberté' });
+
+    expect(screen.queryByRole('checkbox', { name: 'Grossesse' })).toBeNull();
   });
 });

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 
 import { useAudience } from '@/hooks/learn/useAudience';
 import { useLibrary } from '@/hooks/learn/useLibrary';
@@ -12,7 +12,7 @@ import { EmptyLibraryView } from './EmptyLibraryView';
 import { FeaturedCard } from './FeaturedCard';
 import { TopicList } from './TopicList';
 
-export function ReadSection(): ReactElement {
+export function ReadSection({ header }: { header?: ReactNode }): ReactElement {
   const { items } = useLibrary().library;
   const articles = useMemo(() => listArticles(items), [items]);
   const featuredArticle = selectFeaturedArticle(articles, useAudience(), useToday());
@@ -24,7 +24,8 @@ export function ReadSection(): ReactElement {
       items={articles}
       header={
         <>
-          {featuredArticle && <FeaturedCard article={featuredArticle} />}
+          {header}
+{featuredArticle && <FeaturedCard article={featuredArticle} />}
           <AnnouncementsLink />
         </>
       }

@@ -20,7 +20,7 @@ export const learn = {
   refresh: 'Actualiser',
   browseArticles: 'Voir les articles',
   library: {
-    firstConnection: 'Connectez-vous une fois. Ensuite, les articles se lisent sans réseau.',
+    firstConnection: 'Il faut du réseau la première fois. Ensuite, les articles se lisent sans réseau.',
     incomplete: 'Tout n’est pas encore arrivé. Le reste viendra avec le réseau.',
     unsaved: 'Le téléphone est plein. Libérez de la place pour lire sans réseau.',
   },
