@@ -1,10 +1,9 @@
-import { CONTENT_TOPICS } from '@shared/content';
+import { CONTENT_TOPICS, type ContentTopic } from '@shared/content';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/AppText';
-import { Card } from '@/components/Card';
-import { MultipleChoiceGroup } from '@/components/Chip';
+import { RowCard } from '@/components/Card';
+import { CheckboxRow, ListRow } from '@/components/ListRow';
 import { useAudience } from '@/hooks/learn/useAudience';
 import { useAction } from '@/hooks/useAction';
 import { useNotificationPermission } from '@/hooks/useNotificationPermission';
@@ -20,28 +19,31 @@ export function NotificationTopicsCard(): ReactElement {
   const { permission, requestPermission } = useNotificationPermission();
   const permissionRequest = useAction(requestPermission);
   const suppressedTopics = listSuppressedTopics(useAudience());
-  const choices = CONTENT_TOPICS.filter((topic) => !suppressedTopics.includes(topic)).map(
-    (topic) => ({
-      value: topic,
-      label: t(`learn.topics.${topic}`),
-      leading: <TopicIllustration topic={topic} size={28} />,
-    }),
-  );
+  const topics = CONTENT_TOPICS.filter((topic) => !suppressedTopics.includes(topic));
 
-  function saveTopics(topics: string[]): void {
-    updatePreferences({ notificationTopics: topics });
+  function setSubscription(topic: ContentTopic, isSubscribed: boolean): void {
+    const otherTopics = notificationTopics.filter((other) => other !== topic);
+    updatePreferences({ notificationTopics: isSubscribed ? [...otherTopics, topic] : otherTopics });
     if (notificationTopics.length === 0 && permission === 'undetermined') {
       permissionRequest.run();
     }
   }
 
   return (
-    <Card>
-      <AppText variant="heading" role="heading">
-        {t('learn.announcements.topicsTitle')}
-      </AppText>
-      <AppText variant="secondary">{t('learn.announcements.topicsHint')}</AppText>
-      <MultipleChoiceGroup choices={choices} values={notificationTopics} onChange={saveTopics} />
-    </Card>
+    <RowCard>
+      <ListRow
+        title={t('learn.announcements.topicsTitle')}
+        subtitle={t('learn.announcements.topicsHint')}
+      />
+      {topics.map((topic) => (
+        <CheckboxRow
+          key={topic}
+          title={t(`learn.topics.${topic}`)}
+          leading={<TopicIllustration topic={topic} size={44} />}
+          value={notificationTopics.includes(topic)}
+          onChange={(isSubscribed) => setSubscription(topic, isSubscribed)}
+        />
+      ))}
+    </RowCard>
   );
 }
