@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,16 +6,26 @@ import { Button } from '@/components/Button';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
 import { createStylesHook } from '@/providers/ThemeProvider';
 
-export function UrgentHelpButton(): ReactElement {
+function openUrgentHelp(): void {
+  router.push('/urgent-help');
+}
+
+interface UrgentHelpButtonProps {
+  /** Replaces the navigation, for a screen outside the navigator. */
+  onPress?(): void;
+}
+
+export function UrgentHelpButton({
+  onPress = openUrgentHelp,
+}: UrgentHelpButtonProps): ReactElement {
   const { t } = useTranslation();
-  const router = useRouter();
   return (
     <Button
       variant="tonal"
       accent="danger"
       icon="phone"
       label={t('common.urgentHelp')}
-      onPress={() => router.push('/urgent-help')}
+      onPress={onPress}
       style={useStyles().pill}
     />
   );
@@ -24,14 +34,13 @@ export function UrgentHelpButton(): ReactElement {
 /** The form that Welcome and Sign-in use. */
 export function UrgentHelpLink(): ReactElement {
   const { t } = useTranslation();
-  const router = useRouter();
   return (
     <Button
       variant="text"
       accent="danger"
       icon="phone"
       label={t('common.needHelpNow')}
-      onPress={() => router.push('/urgent-help')}
+      onPress={openUrgentHelp}
     />
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Circle, Ellipse, Path } from 'react-native-svg';
+import { Circle, Path } from 'react-native-svg';
 
 import { BABY_EXPRESSIONS } from './expressions';
 import { Face } from './Face';
