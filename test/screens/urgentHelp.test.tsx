@@ -51,8 +51,11 @@ describe('urgent help', () => {
   });
 
   it('gives the number to dial when the dialer fails', async () => {
-    const app = await renderSignedInApp('/urgent-help', { user: { country: 'TG' } });
-    jest.spyOn(app.services.system, 'openDialer').mockRejectedValue(new Error('no dialer'));
+    const openDialer = () => Promise.reject(new Error('no dialer'));
+    await renderSignedInApp('/urgent-help', {
+      user: { country: 'TG' },
+      overrideServices: ({ system }) => ({ system: { ...system, openDialer } }),
+    });
 
     await tapControl(/^Appeler le 118/);
 

@@ -34,8 +34,8 @@ export function EmergencyContraception({ size }: IllustrationProps): ReactElemen
       <Path d="M78 67q6-3 12 0t12 0l-3 26H81z" fill={PALETTE.sky} />
       <Group x={40} y={92} angle={4} scale={2.5}>
         <Arm elbow={[0, 16]} wrist={[0, 0]} />
-        <Circle cy="-6" r="4.4" fill={PALETTE.white} />
-        <Stroke d="M-2.4-3.6 2.4-8.4" color={PALETTE.rose} width={0.7} />
+        <Stroke d="M-3-3l6-6" color={PALETTE.white} width={5.6} />
+        <Path d="M-1.6-7.6l3-3a2.26 2.26 0 0 1 3.2 3.2l-3 3z" fill={PALETTE.rose} />
       </Group>
       <Clock x={72} y={29} scale={1.2} />
     </Scene>
