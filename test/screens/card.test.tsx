@@ -10,13 +10,18 @@ import { createTestApp, START_TIME, tapControl } from '@test/renderApp';
 import { renderCard } from '@test/renderCard';
 import { screen, waitFor } from '@testing-library/react-native';
 
+// The real sheet's animations need native modules. The end-to-end tests run it.
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/mock'));
+
 function getCard(app) {
   return app.listRecords('healthCard')[0];
 }
 
 async function syncCodeFromOtherDevice(app) {
   const { id, ...data } = buildHealthCard({ cardCode: 'CDEF3467GHJN', replacedAt: START_TIME });
-  app.server.getRecordLog(app.account.id).push({ type: 'healthCard', id, data, updatedAt: START_TIME });
+  app.server
+    .getRecordLog(app.account.id)
+    .push({ type: 'healthCard', id, data, updatedAt: START_TIME });
   await app.syncNow();
 }
 
@@ -55,7 +60,11 @@ describe('card', () => {
 
   it('shows the summary', async () => {
     const pregnancy = buildPregnancy({ bloodGroup: 'O+' });
-    const visit = buildVisit({ pregnancyId: pregnancy.id, dateTime: '2027-02-19T09:00:00Z', done: true });
+    const visit = buildVisit({
+      pregnancyId: pregnancy.id,
+      dateTime: '2027-02-19T09:00:00Z',
+      done: true,
+    });
 
     await renderCard({ records: { pregnancy, visit } });
 
@@ -100,7 +109,9 @@ describe('replacement', () => {
 
     await syncCodeFromOtherDevice(app);
 
-    expect(await screen.findByText(new RegExp(`${FORMATTED_CARD_CODE} ne marche plus`))).toBeOnTheScreen();
+    expect(
+      await screen.findByText(new RegExp(`${FORMATTED_CARD_CODE} ne marche plus`)),
+    ).toBeOnTheScreen();
   });
 
   it('is announced until she acknowledges it', async () => {

@@ -4,6 +4,9 @@ import { CARD_CODE } from '@test/cardFactories';
 import { renderSignedInApp, tapControl, typeText } from '@test/renderApp';
 import { screen } from '@testing-library/react-native';
 
+// The real sheet's animations need native modules. The end-to-end tests run it.
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/mock'));
+
 async function renderLookup() {
   const app = await renderSignedInApp('/card-lookup', { user: { role: 'pro' } });
   app.server.setHandler('post', '/card-lookups', ({ body }) =>

@@ -9,8 +9,8 @@ function buildAccess(professionalName) {
   return { id: crypto.randomUUID(), professionalName, specialty: 'midwife', accessedAt };
 }
 
-async function renderSharedCard() {
-  const app = await renderCard();
+async function renderSharedCard(options = {}) {
+  const app = await renderCard(options);
   await tapControl('Partager ma carte');
   await screen.findByText('Le partage s’arrête dans 30 min.');
   return app;
@@ -31,6 +31,16 @@ it('shows the window as ended after it expires offline', async () => {
   await app.setTime('2027-03-22T09:35:00.000Z');
 
   expect(await screen.findByRole('button', { name: 'Partager ma carte' })).toBeOnTheScreen();
+});
+
+it('lists a lookup made just before she stops sharing', async () => {
+  const accesses = [];
+  await renderSharedCard({ accesses });
+  accesses.push(buildAccess('Akossiwa Mensah'));
+
+  await tapControl('Arrêter le partage');
+
+  expect(await screen.findByText('Akossiwa Mensah')).toBeOnTheScreen();
 });
 
 it('stops sharing', async () => {

@@ -34,7 +34,7 @@ export function CardFace({ cardCode, summary }: CardFaceProps): ReactElement {
         <AppText variant="title" style={styles.value}>
           {t('common.appName')}
         </AppText>
-        <AppText variant="secondary" style={styles.label}>
+        <AppText variant="tag" style={styles.name}>
           {t('card.name')}
         </AppText>
       </View>
@@ -70,6 +70,7 @@ export function CardFace({ cardCode, summary }: CardFaceProps): ReactElement {
 const styles = StyleSheet.create({
   card: { alignItems: 'stretch', gap: SPACING.md, backgroundColor: LIGHT_COLORS.primary },
   ornament: { position: 'absolute', top: 0, right: 0 },
+  name: { color: LIGHT_COLORS.warningContainer, letterSpacing: 1, textTransform: 'uppercase' },
   body: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   fields: { flex: 1, gap: SPACING.sm },
   label: { color: LIGHT_COLORS.primaryContainer },
@@ -79,5 +80,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.chip,
     backgroundColor: LIGHT_COLORS.surface,
   },
-  code: { fontSize: 22, lineHeight: 28, letterSpacing: 2 },
+  code: { fontSize: 22, lineHeight: 28, letterSpacing: 1 },
 });

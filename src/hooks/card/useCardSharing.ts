@@ -17,6 +17,7 @@ import {
   type CardSharing,
 } from '@/stores/card/cardSharing';
 
+const QUERY_KEY_PREFIX = ['cardSharing'];
 const POLL_INTERVAL_MS = 15 * SECOND_MS;
 const COUNTDOWN_RESOLUTION_MS = 5 * SECOND_MS;
 
@@ -46,9 +47,10 @@ export function useCardSharing(cardCode: string): CardSharingState {
   const now = useServerNow(COUNTDOWN_RESOLUTION_MS);
   const remainingMinutes = getRemainingMinutes(sharing?.sharedUntil, now);
 
-  const queryKey = ['cardSharing', cardCode];
+  const isShared = remainingMinutes > 0;
   const { error: loadError, refetch } = useQuery({
-    queryKey,
+    // With `isShared` in the key, expiry fetches the lookups made after the last poll.
+    queryKey: [...QUERY_KEY_PREFIX, cardCode, isShared],
     async queryFn({ signal }) {
       const fetchedSharing = await fetchSharing(account);
       if (!signal.aborted) {
@@ -57,18 +59,20 @@ export function useCardSharing(cardCode: string): CardSharingState {
       return fetchedSharing;
     },
     enabled: isConnected && isForeground && isFocused,
-    refetchInterval: remainingMinutes > 0 && POLL_INTERVAL_MS,
+    refetchInterval: isShared && POLL_INTERVAL_MS,
   });
 
-  async function updateShare(isShared: boolean): Promise<void> {
+  async function updateShare(shouldShare: boolean): Promise<void> {
     try {
-      const updatedSharing = await (isShared ? startShare(account, cardCode) : stopShare(account));
+      const updatedSharing = await (shouldShare
+        ? startShare(account, cardCode)
+        : stopShare(account));
       // A poll that is still in flight carries the previous state.
-      await account.queryClient.cancelQueries({ queryKey });
+      await account.queryClient.cancelQueries({ queryKey: QUERY_KEY_PREFIX });
       await account.values.setValue(STORED_CARD_SHARING, updatedSharing);
     } catch (error) {
       // The server may have applied a request whose response was lost.
-      void account.queryClient.invalidateQueries({ queryKey });
+      void account.queryClient.invalidateQueries({ queryKey: QUERY_KEY_PREFIX });
       throw error;
     }
   }

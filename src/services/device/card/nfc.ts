@@ -2,8 +2,6 @@ import { MINUTE_MS } from '@shared/time';
 import { Linking, Platform } from 'react-native';
 import NfcManager, { NfcAdapter, NfcError, NfcTech } from 'react-native-nfc-manager';
 
-import { createTaskQueue } from '@/lib/createTaskQueue';
-
 import type { NfcFailure, NfcRequest, NfcService } from '../../CardServices';
 import { readTextRecords, writeTextRecord } from './ndef';
 
@@ -84,15 +82,15 @@ async function closeSession(status: string, { failureMessage }: NfcRequest): Pro
 }
 
 export function createNfcService(): NfcService {
-  const enqueueTask = createTaskQueue();
+  let previousSessionClosed = Promise.resolve();
 
   /** Closing takes a second on Android. The next session waits for it, and the caller does not. */
   function runSession<Result extends { status: string }>(
     request: NfcRequest,
     exchange: Exchange<Result>,
   ): SessionResult<Result> {
-    const result = enqueueTask(() => runExchange(request, exchange));
-    void enqueueTask(async () => closeSession((await result).status, request));
+    const result = previousSessionClosed.then(() => runExchange(request, exchange));
+    previousSessionClosed = result.then(({ status }) => closeSession(status, request));
     return result;
   }
 
