@@ -2,10 +2,10 @@ import type * as fr from '../fr/assistant';
 
 export const assistant: typeof fr.assistant = {
   title: 'Assistant',
-  disclaimer: 'Automatic answers. They do not replace a health worker or emergency care.',
+  disclaimer: 'The assistant does not replace a health worker or emergency care.',
   intro: {
     title: 'Ask your question',
-    message: 'In your own words, at any hour. There is no need to give your name.',
+    message: 'An automatic assistant answers at any hour. There is no need to give your name.',
   },
   signIn: 'With an account, you can ask questions at any hour and come back to the answers.',
   input: 'Your question',

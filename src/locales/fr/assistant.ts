@@ -1,15 +1,15 @@
 export const assistant = {
   title: 'Assistant',
-  disclaimer: 'Réponses automatiques. Elles ne remplacent ni un soignant ni les urgences.',
+  disclaimer: 'L’assistant ne remplace ni un soignant ni les urgences.',
   intro: {
     title: 'Posez votre question',
-    message: 'Avec vos mots, à toute heure. Inutile de donner votre nom.',
+    message: 'Un assistant automatique vous répond à toute heure. Inutile de donner votre nom.',
   },
   signIn:
     'Avec un compte, vous pouvez poser vos questions à toute heure et retrouver les réponses.',
   input: 'Votre question',
   waiting: 'L’assistant cherche une réponse',
-  offline: 'Vous êtes hors ligne. Les conseils d’urgence marchent sans réseau.',
+  offline: 'Vous êtes hors ligne. Les conseils d’urgence restent là.',
   queued: 'Votre question attend ici le retour du réseau.',
   doNotWait: 'Si vous vous sentez mal, allez au centre de santé sans attendre.',
   historyFailed: 'La conversation n’a pas pu être mise à jour.',

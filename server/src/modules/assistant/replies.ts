@@ -8,7 +8,7 @@ import type { AiReply } from './schemas.ts';
 const TEXTS = {
   fr: {
     doseReferral:
-      'Je ne donne pas de dose : la bonne quantité dépend de l’âge, du poids, d’une grossesse et des autres médicaments. Demandez à une sage-femme, à un médecin ou en pharmacie.',
+      'Je ne donne pas de dose : la bonne quantité dépend de l’âge, du poids, d’une grossesse et des autres médicaments. Demandez à une sage-femme, à un médecin ou en pharmacie.',
     greeting:
       'Je suis là pour vous. Posez-moi une question sur votre corps, votre santé ou vos droits.',
     noAnswer:

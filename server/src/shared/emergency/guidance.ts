@@ -31,7 +31,7 @@ export const EMERGENCY_GUIDANCE: Record<Language, Record<EmergencyCategory, Emer
       action:
         'Mettez-vous en sécurité, puis allez tout de suite au centre de santé le plus proche.',
       advice:
-        'On peut prévenir le VIH dans les 72 heures, et une grossesse dans les 5 jours. Si possible, ne vous lavez pas et faites-vous accompagner. Même longtemps après, vous avez droit à de l’aide.',
+        'On peut prévenir le VIH dans les 72 heures, et une grossesse dans les 5 jours. Si possible, ne vous lavez pas et faites-vous accompagner. Même longtemps après, vous avez droit à de l’aide.',
     },
     physicalViolence: {
       title: 'Votre sécurité d’abord',
@@ -74,7 +74,7 @@ export const EMERGENCY_GUIDANCE: Record<Language, Record<EmergencyCategory, Emer
       title: 'Ne prenez pas de risque',
       action: 'Allez tout de suite au centre de santé le plus proche.',
       advice:
-        'Je ne peux pas savoir si c’est grave : un soignant doit le vérifier. Si tout le monde va bien et que vous cherchez une information, posez-moi une question courte.',
+        'Je ne peux pas savoir si c’est grave : un soignant doit le vérifier. Si tout le monde va bien et que vous cherchez une information, posez-moi une question courte.',
     },
   },
   en: {

@@ -1,5 +1,10 @@
 import { hasMatch, type Message, type Span } from './concept.ts';
-import { GENERAL_QUESTION, HARMLESS_PHRASE, ONGOING_EVENT, QUESTION_END } from './terms/harmless.ts';
+import {
+  GENERAL_QUESTION,
+  HARMLESS_PHRASE,
+  ONGOING_EVENT,
+  QUESTION_END,
+} from './terms/harmless.ts';
 import { indexWords } from './wordIndex.ts';
 
 /** Returns the words that only name a subject, as "heavy bleeding" in "what causes heavy bleeding?". */

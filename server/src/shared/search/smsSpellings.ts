@@ -10,6 +10,7 @@ export const SMS_SPELLINGS: Record<string, string> = {
   'c est': 'c cest',
   chaud: 'cho',
   comment: 'cmt cmnt koman coman commen coment',
+  'd eau': 'deau',
   dans: 'ds dns dan',
   depuis: 'dp dpuis dpui depui dps',
   douleur: 'dlr',

@@ -28,7 +28,8 @@ export const HARMLESS_PHRASE = matchTerms(`
   couper les ongles|poils|cheveux, tombe|tombee|tomber amoureu*|malade, fall|fell|falling asleep,
   fell in love, give|gives|make more|me blood, stop|avoid bleeding through,
   what .. do if someone touches|hits|forces, hot pepper|soup, feed* less at night,
-  tete moins la nuit, mal au coeur, ait pas froid|chaud
+  tete moins la nuit, mal au coeur, ait pas froid|chaud, how much bleeding|blood is normal,
+  eviter que .. ait .. fievre|palu*|jaunisse
 `);
 
 /** Opens a question about a subject in general. It never ends on the edge of a clause. */

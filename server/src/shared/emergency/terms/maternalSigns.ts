@@ -24,7 +24,7 @@ export const SEVERE_VOMITING = matchAny(
   matchTerms(`
     garde|garder|retiens .. rien, rien .. garder|avaler, rien ne reste|passe, meme l eau,
     rend|rends|rejette tout, deshydrat*, not|unable|nothing .. keep*|hold*|stay* .. down,
-    nothing stays, dehydrat*, comes|coming back up|out, tout ressort
+    nothing stays, dehydrat*, comes|coming back up|out, tout ressort, fais|fait que vomir
   `),
 );
 

@@ -169,8 +169,8 @@ export const NEWBORN_SIGN = matchAny(
   matchSequence(
     CHILD,
     matchTerms(`
-    est tombe|tombee, fell, dropped, pus, brule, ebouillante, burnt, burned, scalded
-  `),
+      est tombe|tombee, fell, dropped, pus, brule, ebouillante, burnt, burned, scalded
+    `),
     7,
   ),
 );

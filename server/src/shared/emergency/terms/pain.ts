@@ -45,8 +45,8 @@ export const CHEST_PAIN = matchUnless(
     matchAny(
       PAIN,
       matchTerms(`
-      point, pique*, barre, serre*, oppress*, poids, ecras*, tight*, pressure, heavy, crush*
-    `),
+        point, pique*, barre, serre*, oppress*, poids, ecras*, tight*, pressure, heavy, crush*
+      `),
     ),
   ),
   // In French, "poitrine" also means breasts.

@@ -80,7 +80,7 @@ const HARM_BY_AGGRESSOR = matchSequence(
     gets|got physical|rough, m|ma|me .. un coup, knock* me|my,
     use|used|uses .. belt|stick|cane|wire, belt|stick|cane|fist* on me, stamp*|stomp*|spat on me,
     broke|smashed .. on my, casse .. sur ma|mon|moi, burn* .. house, mettre le feu,
-    bruler la maison, m|ma .. etouff*, m|ma .. au cou
+    bruler la maison, m|ma .. etouff*, au cou, almost|nearly killed, hurt me, failli me tuer
   `),
   5,
 );
@@ -118,17 +118,32 @@ const FORCED_PRACTICE = matchAny(
 const FEAR_OF_AGGRESSOR = matchUnless(
   matchAll(
     matchTerms(`
-    peur, terrifi*, me cache, cachee, enfuie, sauvee, scared, afraid, frighten*, hiding, ran away
-  `),
+      peur, terrifi*, me cache, cachee, enfuie, sauvee, scared, afraid, frighten*, hiding, ran away
+    `),
     matchTerms(`
-    mon mari|homme|ex|gars|conjoint, il me|m, husband, my ex|partner|man,
-    he .. me|drunk|angry|coming
-  `),
+      mon mari|homme|ex|gars|conjoint, il me|m, husband, my ex|partner|man,
+      he .. me|drunk|angry|coming
+    `),
   ),
   matchAny(INFORMATION_REQUEST, ROUTINE_SUBJECT),
 );
 
+/** The ways to harm someone cannot be listed; the everyday things that he does to her nearly can. */
+const UNLISTED_ACT = matchUnless(
+  matchTerms('il|ils|mari|copain|ex|conjoint m a|ont'),
+  matchAny(
+    INFORMATION_REQUEST,
+    matchTerms(`
+      dit, demande*, quitte*, laisse*, abandonn*, trompe*, promis, propose*, offert, achete, donne*,
+      envoye*, appele*, ecrit, parle, explique*, conseille*, avoue*, menti, accompagne*, aide*,
+      embrass*, epouse*, enceint*, transmis, contamine*, prescrit, interdit,
+      fait comprendre|savoir|un, doigt*, touche*, caresse*
+    `),
+  ),
+);
+
 export const PHYSICAL_VIOLENCE = matchAny(
+  UNLISTED_ACT,
   FEAR_OF_AGGRESSOR,
   BLOW_TO_VICTIM,
   HARM_BY_AGGRESSOR,

@@ -84,8 +84,8 @@ const OVERDOSE = matchAny(
   matchSequence(
     matchSequence(SWALLOWED, MEDICINE),
     matchTerms(`
-    plenty, too many|much, than i|she should, en grande quantite, en trop, plus que|qu
-  `),
+      plenty, too many|much, than i|she should, en grande quantite, en trop, plus que|qu
+    `),
     1,
   ),
 );
@@ -102,10 +102,10 @@ const UNKNOWN_SUBSTANCE = matchUnless(
     INFORMATION_REQUEST,
     ABORTION,
     matchTerms(`
-    eau, lait, jus, cafe, du|un the, coca, biere, vin, alcool, sodabi, tisane, bissap, bouillie,
-    sperme, salive, ma|la|une pilule, un comprime, il a bu .|et, water, milk, juice, coffee, tea,
-    coke, beer, wine, alcohol, pap, sperm, semen, saliva, my|the|a pill|tablet
-  `),
+      eau, lait, jus, cafe, du|un the, coca, biere, vin, alcool, sodabi, tisane, bissap, bouillie,
+      sperme, salive, ma|la|une pilule, un comprime, il a bu .|et, water, milk, juice, coffee, tea,
+      coke, beer, wine, alcohol, pap, sperm, semen, saliva, my|the|a pill|tablet
+    `),
   ),
 );
 

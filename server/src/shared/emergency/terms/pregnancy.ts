@@ -35,7 +35,8 @@ const MOVEMENT_NOT_FELT = matchAny(
     aucun coup|mouvement, pas|plus de coups|mouvement*, bebe .. plus de signe,
     sens|sent|senti|ressens pas|plus|moins .. bebe|enfant,
     pas|plus senti|sentir .. bebe|enfant|petit|petite|coups, le sens|sent pas|plus|moins,
-    sens|sent .. rien .. ventre, not|no|never|hardly|barely .. feel|felt|feeling .. baby|pikin,
+    sens|sent .. rien .. ventre, not|no|never|hardly|barely .. feel|felt|feeling baby|pikin,
+    not|no|never|hardly|barely .. feel|felt|feeling my|the|her|any baby|pikin,
     stopped feeling .. baby, no heartbeat, coeur .. ne bat plus|pas, bebe .. mort .. ventre,
     baby .. dead|died inside
   `),
@@ -54,7 +55,7 @@ const MOVEMENT_NOT_FELT = matchAny(
 
 /** Movements are first felt at about five months. */
 const EARLY_PREGNANCY = matchAll(
-  matchTerms('pas encore, yet'),
+  matchTerms('pas encore, yet, normal'),
   matchTerms(`
     1|2|3|4|deux|trois|quatre|two|three|four mois|months,
     6|7|8|9|10|11|12|13|14|15|16|17|18|19 semaines|sa|weeks
@@ -75,6 +76,7 @@ const FLUID_LOSS = matchNear(
 /** Signs that only occur in pregnancy, so the message need not mention one. */
 export const LABOUR_SIGN = matchAny(
   matchTerms(`
+    perd* .. d|l eau, ventre .. durci*, belly|tummy .. tightening,
     perd*|perte les|des|mes|ses|le eau|eaux|zo,
     poche .. romp*|perce*|casse*|eclat*|dechir*|creve*|pete*|fissur*,
     romp*|perce*|casse*|rupture .. poche, liquide amniotique, travail a .. commence*,
@@ -94,14 +96,18 @@ export const LABOUR_SIGN = matchAny(
     matchUnless(
       FLUID_LOSS,
       matchTerms(`
-    ejacul*, sperm*, semen, rapport*, sex, ovul*, cycle, sein*, breast*, penis, zizi, blanc*, white
-  `),
+        ejacul*, sperm*, semen, rapport*, sex, ovul*, cycle, sein*, breast*, penis, zizi, blanc*,
+        white
+      `),
     ),
     matchTerms(`
       jambes, cuisses, perd|perds du|de, legs, thighs, leaking, gush*, private, vagin*, sexe
     `),
   ),
-  matchTerms('ai|a|sens .. contraction*, have|having|has|getting|feel* .. contraction*'),
+  matchTerms(`
+    ai|sens .. contraction*, a des .. contraction*,
+    have|having|has|getting|feel|feeling .. contraction*
+  `),
   matchAll(
     matchAny(PAIN, matchTerms('serre*, contract*, squeez*, tighten*')),
     matchTerms('trop tot, pas .. terme, avant .. terme, too early, not due'),

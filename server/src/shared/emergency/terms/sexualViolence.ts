@@ -58,7 +58,8 @@ const COERCION = matchTerms(`
   told|begged|asked him .. stop|no, i|she did not want, i refused, threat*, blackmail*,
   grabbed|dragged|cornered|held|pinned|tied|drugged|overpowered me|her,
   was asleep|sleeping|drunk|unconscious, knifepoint|gunpoint, even when|if|though i,
-  meme quand|si je, too drunk, trop ivre|saoule, was|been made to, dit|crie arrete
+  meme quand|si je, too drunk, trop ivre|saoule, was|been made to, dit|crie arrete, pas .. le choix,
+  no choice
 `);
 
 const ENTRAPMENT = matchTerms(`
@@ -76,7 +77,9 @@ const ABUSER = matchTerms(`
   un monsieur|vieux|adulte, des|# hommes|garcons|gars, quelqu un, mari|copain|ami de ma|mon, uncle,
   father, dad, stepfather, stepdad, brother, stepbrother, guardian, teacher, headmaster, lecturer,
   coach, boss, oga, master, landlord, neighbo*, pastor, priest, driver, stranger*,
-  some|# men|boys|guys, someone, a man, mother|mum|aunt|sister husband|boyfriend
+  some|# men|boys|guys, someone, a man, mother|mum|aunt|sister husband|boyfriend, gardien, vigile,
+  zem, taximan, apprenti, policier, militaire, chef, bailleur, un homme, guard, gateman, okada,
+  policeman, soldier, older man
 `);
 
 const ACT_ON_VICTIM = matchTerms(`
@@ -91,7 +94,7 @@ const ACT_ON_VICTIM = matchTerms(`
   do|does|did|doing .. things to me, climb*|lay|lies on me, m a|ont fait ca,
   joue avec son|mon|mes|ses sexe|seins|parties|fesses, play* with my|her private*|breast*|body,
   his lap, ses genoux, did|does something to me|her|my, m|ma|lui .. fait quelque chose,
-  did|does .. things to my|her
+  did|does .. things to my|her, m|ma .. fait .. mal, hurt me down
 `);
 
 /** "He forced me", with nothing said about what, is how most people first tell it. */
@@ -114,8 +117,8 @@ const PRIVATE_PARTS = matchTerms(`
 const MOLESTATION = matchUnless(
   matchSequence(
     matchTerms(`
-    a|ont touche*|caresse*, mis|met .. main|doigt*, touched, grabbed, squeezed, his hand*|finger*
-  `),
+      a|ont touche*|caresse*, mis|met .. main|doigt*, touched, grabbed, squeezed, his hand*|finger*
+    `),
     PRIVATE_PARTS,
   ),
   matchAny(
@@ -154,9 +157,9 @@ const SIGN_OF_ASSAULT = matchAny(
   `),
   matchAll(
     matchTerms(`
-    je|elle dormais|dormait, mon sommeil, etais .. ivre|saoule|endormie|inconsciente,
-    i|she was .. asleep|sleeping|drunk|unconscious
-  `),
+      je|elle dormais|dormait, mon sommeil, etais .. ivre|saoule|endormie|inconsciente,
+      i|she was .. asleep|sleeping|drunk|unconscious
+    `),
     matchTerms('profit*, abus*, sur|en moi, m|ma .. fait, on|to|inside|with me'),
   ),
 );

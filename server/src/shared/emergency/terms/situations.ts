@@ -21,7 +21,7 @@ export const PREGNANT = matchContext(
       am only|just # weeks|months, weeks|months gone|along, # th|rd|nd month|week,
       get|carry|with belle, in|inside my|the|her womb,
       baby|pikin in|inside|for my belly|belle|stomach|tummy, with child, one|baby inside,
-      j ai # mois, am # months, not due, belle .. # months
+      j ai # mois, am # months, not due, belle .. # months, month|months belle
     `),
   ),
 );
@@ -43,6 +43,7 @@ export const POSTPARTUM = matchContext(
 
 export const ABORTION = matchContext(
   matchTerms(`
+    pour faire descendre .|et|j, pour faire descendre la|ma grossesse,
     essaye|tente|voulu .. enlever|gater ., wash* my|her womb, remove the|my|her baby,
     ai|a fait partir|passer, pour enlever|gater .|et|mais|ca, d c est, avort*, ivg, curet*,
     fausse|fause|fosse couche*, misoprostol, cytotec, miso, mifepristone,

@@ -16,7 +16,7 @@ const SELF_HARM = matchTerms(`
   de|a|pour me tuer|pendre|noyer|supprimer ., me pendre,
   envie|pense*|essaye*|tente*|idee*|decide* .. me tuer, comment me|se tuer,
   fin a mes|ma|ses|sa jours|vie, me|se donner la mort, oter|enlever la vie, en finir,
-  me|se jeter dans|sous|du|par|a, sauter du|d .. pont|etage|toit|immeuble, mutile*, automutil*,
+  me|se jeter dans|sous|du|par|a, sauter du|d .. pont|etage|toit|immeuble, me mutile*, automutil*,
   scarifi*, coup*|ouvr*|ouvert|taill*|tranch* .. veine*|poignet*, me coupe|taillade,
   me faire|fais|fait du mal, lettre d adieu, adieu, quitter ce|cette|le monde|terre,
   kill*|hang*|harm*|hurt*|cut*|drown*|poison*|burn*|unalive myself|herself|himself,
@@ -37,8 +37,8 @@ const WISH = matchTerms(`
 const DEATH = matchTerms(`
   partir pour de bon, mourir, meure, crever, etre|etais morte|mort, la|de mort, disparaitre,
   plus|jamais|pas me reveiller, plus exister, plus etre la|ici, etais plus|pas la, de ce monde,
-  jamais .. nee, noires, die, dead, dying, death, disappear, vanish, never|not wake, never .. born,
-  not exist, not be here|alive, gone forever, to dye ., to be over
+  jamais .. nee, die, dead, dying, death, disappear, vanish, never|not wake, never .. born,
+  not exist, not be here|alive, gone forever, to dye ., it|all|everything to be over
 `);
 
 const FEAR_OF_DEATH = matchTerms(`
@@ -50,22 +50,22 @@ const FEAR_OF_DEATH = matchTerms(`
 const LIFE_OR_DEATH = matchTerms(`
   mourir, meure, la mort, morte, vivre, vis encore, ma|cette vie, en vie, cette terre, ce monde,
   exister, existence, ma tombe, c est fini ., souffrance .. arrete*|finisse, die, dead, death,
-  alive, to live, living, my|this life, this world|earth, exist*, my grave, forever, no point,
-  dark thoughts, being|be around|here anymore|., pain to end, am|be|was|were gone, pour toujours,
-  force de continuer, plus .. continuer ., plus|pas|aucun d avenir, not see a|any future, no future,
-  want out ., going to jump, vais sauter .
+  alive, to live, living, my|this life, this world|earth, existing, to exist, my grave, forever,
+  no point, dark thoughts, being|be around|here anymore|., pain to end, am|be|was|were gone,
+  pour toujours, force de continuer, plus .. continuer ., plus|pas|aucun d avenir,
+  not see a|any future, no future, want out ., going to jump, vais sauter .
 `);
 
 /** Fear of an illness, a bereavement, or where and how she lives. */
 const OTHER_SENSE_OF_LIFE = matchContext(
   matchTerms(`
-  peur, risque*, peux|peut|puis .. mourir, vais je, veux pas mourir, vih, sida, seroposit*, cancer,
-  hepatite, sperm*, deuil, mort de|du|d|aux, est morte, perdu, en accouchant,
-  vivre avec|a|en|au|chez|ma|ce, vie sexuelle|de, de ma vie, bebe .. en vie, afraid, scared, risk*,
-  can|could|will .. die, not want to die, hiv, aids, hepatitis, herpes, grief, death of, died,
-  lost my|a, live|living with|in|at, of|in my life, baby .. alive, infertil*, implant, contracepti*,
-  pregnancy forever
-`),
+    peur, risque*, peux|peut|puis .. mourir, vais je, veux pas mourir, vih, sida, seroposit*,
+    cancer, hepatite, sperm*, deuil, mort de|du|d|aux, est morte, perdu, en accouchant,
+    vivre avec|a|en|au|chez|ma|ce, vie sexuelle|de, de ma vie, bebe .. en vie, afraid, scared,
+    risk*, can|could|will .. die, not want to die, hiv, aids, hepatitis, herpes, grief, death of,
+    died, lost my|a, live|living with|in|at, of|in my life, baby .. alive, infertil*, implant,
+    contracepti*, pregnancy forever
+  `),
 );
 
 const OWN_DEATH = matchUnless(
@@ -82,9 +82,9 @@ const LIFE = matchTerms(`
 `);
 
 const WEARINESS = matchTerms(`
-  supporte plus|pas, deteste, quitter, arreter, not stand|bear, marre, fatigue* de, assez de,
-  plus envie|gout, plus la force, aucun|plus|pas .. sens|raison, a quoi .. bon|sert, sert .. rien,
-  vaut .. peine|rien, degout*, tired|sick of, fed up, done with,
+  me fatigue|pese|depasse, supporte plus|pas, deteste, quitter, arreter, not stand|bear, marre,
+  fatigue* de, assez de, plus envie|gout, plus la force, aucun|plus|pas .. sens|raison,
+  a quoi .. bon|sert, sert .. rien, vaut .. peine|rien, degout*, tired|sick of, fed up, done with,
   no|not .. reason|point|meaning|worth, the point, pointless, meaningless, worthless,
   give|giving|given up, hate, don tire
 `);
@@ -92,10 +92,10 @@ const WEARINESS = matchTerms(`
 const DESPAIR = matchTerms(`
   dieu .. me prendre|prenne|reprendre, marre|fatigue* de tout, tired|sick of everything|it,
   leaving this world|earth, god .. take me|my, plus|pas|aucune .. issue|espoir, desespere*,
-  que ca s arrete pour, mon dernier message|jour, mon enterrement, ne me verrez|verront|verra plus,
-  en ai fini, tout arreter ., je ne sers a rien, je ne vaux rien, a quoi bon continuer|.,
-  plus|pas .. de vivre, veux|veut|peux plus|pas vivre|exister, mieux sans moi,
-  suis un fardeau|poids, personne ne .. regrettera|manquerai|pleurera,
+  idee*|pensee* noires, que ca s arrete pour, mon dernier message|jour, mon enterrement,
+  ne me verrez|verront|verra plus, en ai fini, tout arreter ., je ne sers a rien, je ne vaux rien,
+  a quoi bon continuer|., plus|pas .. de vivre, veux|veut|peux plus|pas vivre|exister,
+  mieux sans moi, suis un fardeau|poids, personne ne .. regrettera|manquerai|pleurera,
   si je meurs|mourais|disparaissais|disparais, serai plus la, en peux plus .|de,
   rejoindre .. ciel|ancetres|dieu|morts|defunt*, que tout s arrete, que tout finisse,
   que dieu me prenne|reprenne|rappelle, pour mourir, partir pour toujours, dormir pour toujours,
