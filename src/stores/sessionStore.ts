@@ -19,6 +19,7 @@ import {
 } from './privacy/activeAccount';
 import type { DeletionStore } from './privacy/deletionStore';
 import { STORED_PROFILE } from './profileStore';
+import { DANGER_ALERT } from './urgentHelp/dangerAlert';
 
 export { getActiveAccount };
 
@@ -123,7 +124,13 @@ export function createSessionStore(
   /** The guest is wiped only after its records are stored in `account`. */
   async function moveGuestRecords(account: Account): Promise<void> {
     await adoptGuestRecords(account, await readGuestRecords(services));
-    await getActiveAccount(store.getState())?.close();
+    const guest = getActiveAccount(store.getState());
+    const dangerAlert = guest?.values.getValue(DANGER_ALERT);
+    if (dangerAlert) {
+      // She may be signing in to consult about that danger sign.
+      await account.values.setValue(DANGER_ALERT, dangerAlert);
+    }
+    await guest?.close();
     await wipeAccount(services, GUEST_ACCOUNT_ID);
     await device.updateState({
       localAccounts: removeLocalAccount(device.getState().localAccounts, GUEST_ACCOUNT_ID),

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { AccountPinForm } from '@/components/onboarding/AccountPinForm';
 import { AccountResetResult } from '@/components/onboarding/AccountReset';
 import { CodeForm } from '@/components/onboarding/CodeForm';
+import { ExistingAccountNotice } from '@/components/onboarding/ExistingAccountNotice';
 import { GuestRecordsQuestion } from '@/components/onboarding/GuestRecordsQuestion';
 import { PinOffer } from '@/components/onboarding/PinOffer';
 import { SignInStart } from '@/components/onboarding/SignInStart';
@@ -55,6 +56,10 @@ function SignInSteps({ answers }: { answers: WelcomeAnswers }): ReactElement {
       return (
         <GuestRecordsQuestion
           needsPin={step.needsPin}
+          notice={
+            !step.credentials.pin && <ExistingAccountNotice result={step.credentials.result} />
+          }
+          onBack={restartFlow}
           onAdopt={(guestPin) => flow.adoptGuestRecords(step.credentials, guestPin)}
           onDecline={() => flow.declineGuestRecords(step.credentials)}
         />
@@ -63,6 +68,7 @@ function SignInSteps({ answers }: { answers: WelcomeAnswers }): ReactElement {
       return (
         <PinOffer
           isGuest={false}
+          notice={<ExistingAccountNotice result={step.credentials.result} />}
           onAnswer={(pin) => flow.answerPinOffer(step.credentials, pin)}
           onBack={restartFlow}
         />

@@ -6,15 +6,15 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { BackHeader } from '@/components/Header';
 import { PhoneMessage } from '@/components/illustrations/PhoneMessage';
+import { StepHeader } from '@/components/privacy/StepHeader';
 import { Screen } from '@/components/Screen';
 import { StatusView } from '@/components/StatusView';
 import { TextField } from '@/components/TextField';
 import { SPACING } from '@/constants/theme';
 import { useAction } from '@/hooks/useAction';
-import { useHardwareBack } from '@/hooks/useGoBack';
 import { useNow } from '@/hooks/useNow';
+import { formatIdentifier } from '@/lib/privacy/formatIdentifier';
 import { useServices } from '@/providers/RuntimeProvider';
 
 const RESEND_DELAY_SECONDS = 45;
@@ -62,7 +62,6 @@ export function CodeForm({ identifier, onSubmit, onResend, onBack }: CodeFormPro
   const { t } = useTranslation();
   const [code, setCode] = useState('');
   const submission = useAction(onSubmit, { errorDisplay: 'inline' });
-  useHardwareBack(true, onBack);
 
   function changeCode(text: string): void {
     const digits = text.replace(/\D/g, '').slice(0, CODE_LENGTH);
@@ -74,7 +73,7 @@ export function CodeForm({ identifier, onSubmit, onResend, onBack }: CodeFormPro
 
   return (
     <Screen
-      header={<BackHeader title={t('onboarding.code.header')} onBack={onBack} />}
+      header={<StepHeader title={t('onboarding.code.header')} onBack={onBack} />}
       footer={
         <Button
           label={t('onboarding.code.submit')}
@@ -87,7 +86,7 @@ export function CodeForm({ identifier, onSubmit, onResend, onBack }: CodeFormPro
       <StatusView
         illustration={PhoneMessage}
         title={t('onboarding.code.title')}
-        message={t('onboarding.code.message', { identifier })}
+        message={t('onboarding.code.message', { identifier: formatIdentifier(identifier) })}
       />
       <TextField
         variant="code"

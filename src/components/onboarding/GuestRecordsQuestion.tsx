@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
@@ -11,15 +11,19 @@ import { useAction } from '@/hooks/useAction';
 
 interface GuestRecordsQuestionProps {
   needsPin: boolean;
+  notice: ReactNode;
   onAdopt(guestPin?: string): Promise<void>;
   onDecline(): Promise<void>;
+  onBack(): void;
 }
 
 /** On a shared phone, records entered without an account may belong to someone else. */
 export function GuestRecordsQuestion({
   needsPin,
+  notice,
   onAdopt,
   onDecline,
+  onBack,
 }: GuestRecordsQuestionProps): ReactElement {
   const { t } = useTranslation();
   const [isEnteringPin, setIsEnteringPin] = useState(false);
@@ -38,7 +42,11 @@ export function GuestRecordsQuestion({
     );
   }
   return (
-    <Screen isCentered>
+    <Screen
+      header={<StepHeader title={t('onboarding.signIn.header')} onBack={onBack} />}
+      isCentered
+    >
+      {notice}
       <StatusView
         illustration={SharedPhone}
         title={t('onboarding.guestRecords.title')}

@@ -13,7 +13,6 @@ import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { TextField } from '@/components/TextField';
-import { UrgentHelpLink } from '@/components/urgentHelp/UrgentHelpButton';
 import { COUNTRY_DETAILS } from '@/constants/countries';
 import { SPACING } from '@/constants/theme';
 import { useAction } from '@/hooks/useAction';
@@ -36,6 +35,8 @@ interface IdentifierFormProps {
   initialIdentifier: string;
   onSubmit(identifier: string): Promise<void>;
   onBack?(): void;
+  /** Shown under the submit button. */
+  footerLink?: ReactNode;
   children?: ReactNode;
 }
 
@@ -48,6 +49,7 @@ export function IdentifierForm({
   initialIdentifier,
   onSubmit,
   onBack,
+  footerLink,
   children,
 }: IdentifierFormProps): ReactElement {
   const { t } = useTranslation();
@@ -75,7 +77,7 @@ export function IdentifierForm({
             isLoading={submission.isPending}
             onPress={submission.run}
           />
-          <UrgentHelpLink />
+          {footerLink}
         </>
       }
     >

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
@@ -10,12 +10,13 @@ import { useAction } from '@/hooks/useAction';
 
 interface PinOfferProps {
   isGuest: boolean;
+  notice?: ReactNode;
   /** `pin` is undefined when she declines. */
   onAnswer(pin: string | undefined): Promise<void>;
   onBack(): void;
 }
 
-export function PinOffer({ isGuest, onAnswer, onBack }: PinOfferProps): ReactElement {
+export function PinOffer({ isGuest, notice, onAnswer, onBack }: PinOfferProps): ReactElement {
   const { t } = useTranslation();
   const [isChoosing, setIsChoosing] = useState(false);
   const refusal = useAction(() => onAnswer(undefined));
@@ -42,6 +43,7 @@ export function PinOffer({ isGuest, onAnswer, onBack }: PinOfferProps): ReactEle
         </>
       }
     >
+      {notice}
       <PinBenefits isGuest={isGuest} />
     </Screen>
   );

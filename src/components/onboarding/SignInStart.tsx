@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 import { RowCard } from '@/components/Card';
 import { IconCircle } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
+import { UrgentHelpLink } from '@/components/urgentHelp/UrgentHelpButton';
 import { useAction } from '@/hooks/useAction';
 import { useDeviceState } from '@/hooks/useDeviceState';
 import { useRuntime } from '@/providers/RuntimeProvider';
@@ -35,6 +36,7 @@ export function SignInStart({ onContinueAsGuest, ...form }: SignInStartProps): R
       title={t('onboarding.signIn.header')}
       message={t('onboarding.signIn.message')}
       notice={isSignedOut && session.hasExpired ? t('onboarding.signIn.expired') : undefined}
+      footerLink={<UrgentHelpLink />}
       onBack={() => (router.canGoBack() ? router.back() : router.replace('/welcome'))}
     >
       {isSignedOut && (

@@ -52,7 +52,7 @@ export function Keypad({
         onPress={() => onDigitPress(digit)}
         style={[styles.key, styles.digitKey]}
       >
-        <AppText variant="title" maxFontSizeMultiplier={1.3}>
+        <AppText variant="display" maxFontSizeMultiplier={1.2}>
           {digit}
         </AppText>
       </Touchable>

@@ -6,12 +6,13 @@ import { Button } from '@/components/Button';
 import { Header } from '@/components/Header';
 import { SheaBranch } from '@/components/illustrations/SheaBranch';
 import { StandaloneUrgentHelp } from '@/components/urgentHelp/StandaloneUrgentHelp';
-import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
+import { UrgentHelpButton } from '@/components/urgentHelp/UrgentHelpButton';
+import { SPACING } from '@/constants/theme';
+import { useBackgroundTimeout } from '@/hooks/privacy/useBackgroundTimeout';
 import { useHasBiometrics } from '@/hooks/privacy/useHasBiometrics';
 import { useLockState } from '@/hooks/privacy/useLock';
 import { useAction } from '@/hooks/useAction';
 import { useHardwareBack } from '@/hooks/useGoBack';
-import { useBackgroundTimeout } from '@/hooks/privacy/useBackgroundTimeout';
 import { useRuntime } from '@/providers/RuntimeProvider';
 
 import { ForgottenPinHelp } from './ForgottenPinHelp';
@@ -42,16 +43,7 @@ function UnlockForm({ onOpenView }: { onOpenView(view: LockView): void }): React
         <Header
           title={t('common.appName')}
           leading={<SheaBranch size={40} />}
-          actions={
-            <Button
-              variant="tonal"
-              accent="danger"
-              icon="phone"
-              label={t('common.urgentHelp')}
-              onPress={() => onOpenView('urgentHelp')}
-              style={styles.urgentHelpButton}
-            />
-          }
+          actions={<UrgentHelpButton onPress={() => onOpenView('urgentHelp')} />}
         />
       }
       title={t('privacy.pin.enter')}
@@ -92,7 +84,6 @@ export function LockScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  urgentHelpButton: { minHeight: TOUCH_TARGET_SIZE, borderRadius: RADIUS.pill },
   links: { flexDirection: 'row', flexWrap: 'wrap' },
   link: { flexGrow: 1, paddingHorizontal: SPACING.xs },
 });

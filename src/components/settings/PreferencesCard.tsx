@@ -12,6 +12,7 @@ import { SPACING } from '@/constants/theme';
 import { useAction } from '@/hooks/useAction';
 import { useProfile } from '@/hooks/useProfile';
 import { useSettings, useSettingsUpdate } from '@/hooks/useRecords';
+import { formatIdentifier } from '@/lib/privacy/formatIdentifier';
 import { useAccount } from '@/providers/AccountProvider';
 
 import { LinkRow } from './LinkRow';
@@ -42,7 +43,7 @@ export function PreferencesCard(): ReactElement {
         <LinkRow
           icon="at-sign"
           title={t('settings.identifier.title')}
-          subtitle={phone ?? email ?? undefined}
+          subtitle={formatIdentifier(phone ?? email ?? '')}
           href="/settings/identifier"
         />
       )}

@@ -54,7 +54,7 @@ export const onboarding: typeof fr.onboarding = {
     },
     rights: {
       title: 'Your rights',
-      text: 'In “Me”, you can correct your profile, get a copy of your data or delete everything, which withdraws your consent. The phone is erased at once, and the server within 30 days.',
+      text: 'In “Me”, you can correct your profile, get a copy of your data or delete everything, which withdraws your consent. It is erased from the phone at once, and from the server within 30 days.',
     },
     authority:
       'In your country, law {{law}} protects your data. You can complain to the {{authority}} authority.',
@@ -85,6 +85,10 @@ export const onboarding: typeof fr.onboarding = {
     resend: 'Send a new code',
     resendIn: 'You can ask for a new code in {{seconds}} s',
     resent: 'A new code is on its way.',
+  },
+  existingAccount: {
+    title: 'This account dates from {{date}}',
+    text: 'If it is a relative’s, they will see what you note. In that case, go back and use another number or e-mail.',
   },
   accountPin: {
     message: 'A 4-digit PIN protects this account. It is not the code from the message.',

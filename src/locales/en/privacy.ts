@@ -77,11 +77,11 @@ export const privacy: typeof fr.privacy = {
   deletion: {
     pending: {
       title: 'Request not sent yet',
-      text: 'This phone is erased. To delete the account too, keep the app and open it when you have a connection.',
+      text: 'Your data is erased here. To delete the account too, keep the app and open it when you have a connection.',
     },
     sent: {
       title: 'The account is deleted',
-      text: 'This phone is erased. Our server erases the rest within 30 days.',
+      text: 'Your data is erased here. Our server erases the rest within 30 days.',
     },
     refused: {
       title: 'The account is not deleted',

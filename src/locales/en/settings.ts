@@ -30,7 +30,7 @@ export const settings: typeof fr.settings = {
     bookings: 'Consultations',
     bookingsHint: '24 h and 10 min before',
     contraception: 'Contraception',
-    contraceptionHint: 'Set the reminder for my method',
+    contraceptionHint: 'Set my reminder',
   },
   identifier: {
     title: 'Number or e-mail',
@@ -117,7 +117,7 @@ export const settings: typeof fr.settings = {
     },
     facts: {
       device: {
-        title: 'This phone, at once',
+        title: 'On this phone, at once',
         text: 'Your data, reminders and downloads are erased.',
       },
       bookings: {
@@ -130,7 +130,7 @@ export const settings: typeof fr.settings = {
       },
     },
     offline:
-      'You are offline. This phone will be erased at once, and the request will go when there is a connection.',
+      'You are offline. Your data will be erased here at once, and the request will go when there is a connection.',
     exportFirst: 'Keep a copy first',
     confirmMessage: 'You cannot undo this.',
     confirm: 'Yes, delete everything',

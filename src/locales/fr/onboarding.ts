@@ -55,7 +55,7 @@ export const onboarding = {
     },
     rights: {
       title: 'Vos droits',
-      text: 'Dans « Moi », vous pouvez corriger votre profil, recevoir une copie de vos données ou tout supprimer, ce qui retire votre accord. Le téléphone est effacé tout de suite, et le serveur sous 30 jours.',
+      text: 'Dans « Moi », vous pouvez corriger votre profil, recevoir une copie de vos données ou tout supprimer, ce qui retire votre accord. Elles sont effacées du téléphone tout de suite, et du serveur sous 30 jours.',
     },
     authority:
       'Dans votre pays, la loi {{law}} protège vos données. Vous pouvez vous plaindre auprès de l’autorité {{authority}}.',
@@ -87,6 +87,10 @@ export const onboarding = {
     resend: 'Renvoyer le code',
     resendIn: 'Nouveau code possible dans {{seconds}} s',
     resent: 'Un nouveau code est en route.',
+  },
+  existingAccount: {
+    title: 'Ce compte existe depuis le {{date}}',
+    text: 'S’il est à un proche, il verra ce que vous notez. Revenez alors en arrière et prenez un autre numéro ou un e-mail.',
   },
   accountPin: {
     message: 'Ce compte est protégé par un code à 4 chiffres. Ce n’est pas celui du message.',

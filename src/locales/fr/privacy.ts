@@ -8,7 +8,7 @@ export const privacy = {
       message: 'Évitez votre année de naissance et le code du téléphone.',
     },
     repeat: { title: 'Encore une fois', message: 'Tapez le même code pour confirmer.' },
-    guessable: 'Ce code est trop facile à deviner. Choisissez-en un autre.',
+    guessable: 'Ce code est trop facile à deviner. Prenez d’autres chiffres.',
     mismatch: 'Les deux codes sont différents. Recommencez.',
     progress_one: '{{count}} chiffre sur {{total}}',
     progress_other: '{{count}} chiffres sur {{total}}',
@@ -23,7 +23,7 @@ export const privacy = {
     facts: {
       lock: {
         title: 'Karité se ferme à clé',
-        text: 'Le code est demandé à l’ouverture, et après 5 minutes hors de l’application.',
+        text: 'Le code est demandé à l’ouverture, et après 5 minutes hors de l’application.',
       },
       sim: {
         title: 'La carte SIM ne suffit plus',
@@ -75,11 +75,11 @@ export const privacy = {
   deletion: {
     pending: {
       title: 'Demande pas encore envoyée',
-      text: 'Ce téléphone est effacé. Pour supprimer aussi le compte, gardez l’application et ouvrez-la quand vous avez du réseau.',
+      text: 'Vos données sont effacées ici. Pour supprimer aussi le compte, gardez l’application et ouvrez-la quand vous avez du réseau.',
     },
     sent: {
       title: 'Le compte est supprimé',
-      text: 'Ce téléphone est effacé. Notre serveur efface le reste sous 30 jours.',
+      text: 'Vos données sont effacées ici. Notre serveur efface le reste sous 30 jours.',
     },
     refused: {
       title: 'Le compte n’est pas supprimé',

@@ -28,7 +28,7 @@ export const settings = {
     bookings: 'Consultations',
     bookingsHint: '24 h et 10 min avant',
     contraception: 'Contraception',
-    contraceptionHint: 'Régler le rappel de ma méthode',
+    contraceptionHint: 'Régler mon rappel',
   },
   identifier: {
     title: 'Numéro ou e-mail',
@@ -118,7 +118,7 @@ export const settings = {
     },
     facts: {
       device: {
-        title: 'Ce téléphone, tout de suite',
+        title: 'Sur ce téléphone, tout de suite',
         text: 'Vos données, vos rappels et vos téléchargements sont effacés.',
       },
       bookings: {
@@ -131,7 +131,7 @@ export const settings = {
       },
     },
     offline:
-      'Vous êtes hors ligne. Ce téléphone sera effacé tout de suite, et la demande partira avec le réseau.',
+      'Vous êtes hors ligne. Vos données seront effacées ici tout de suite, et la demande partira avec le réseau.',
     exportFirst: 'Garder une copie avant',
     confirmMessage: 'Vous ne pourrez pas revenir en arrière.',
     confirm: 'Oui, tout supprimer',

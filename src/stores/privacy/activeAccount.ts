@@ -53,8 +53,6 @@ interface AccountTransitions {
   eraseAccount(): Promise<void>;
 }
 
-const CLEARED_ANSWERS = { ageBand: null, consent: null };
-
 export function createAccountTransitions(
   store: StoreApi<SessionState>,
   { services, device, connection, lock, apiOptions }: SessionDependencies,
@@ -71,7 +69,7 @@ export function createAccountTransitions(
     return account;
   }
 
-  function omitLocalAccount(id: string): Partial<DeviceState> {
+  function omitLocalAccount(id: string): Pick<DeviceState, 'localAccounts'> {
     return { localAccounts: removeLocalAccount(device.getState().localAccounts, id) };
   }
 
@@ -133,7 +131,8 @@ export function createAccountTransitions(
       }
       await previousAccount?.close();
     },
-    suspendAccount: () => deactivateAccount(CLEARED_ANSWERS),
+    // Without an age band, the next person goes through Welcome and its consent.
+    suspendAccount: () => deactivateAccount({ ageBand: null }),
     expireAccount: ({ id, getProfile }) =>
       deactivateAccount(
         { ...omitLocalAccount(id), ageBand: getProfile().ageBand },
@@ -146,10 +145,13 @@ export function createAccountTransitions(
       const state = store.getState();
       const id = state.status === 'unreadable' ? state.accountId : getActiveAccount(state)?.id;
       if (!id) {
-        return deactivateAccount(CLEARED_ANSWERS);
+        return deactivateAccount({});
       }
+      const { localAccounts } = omitLocalAccount(id);
+      // A remaining account needs the consent to go straight to Sign-in after a 401.
+      const consent = localAccounts.length > 0 ? device.getState().consent : null;
       return deactivateAccount(
-        { ...omitLocalAccount(id), ...CLEARED_ANSWERS, country: null },
+        { localAccounts, consent, ageBand: null, country: null },
         { removeData: () => wipeAccount(services, id) },
       );
     },

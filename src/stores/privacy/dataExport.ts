@@ -17,7 +17,9 @@ function exportDeviceData(account: Account): object {
   const values = [...account.values.getState()].filter(
     ([key]) => !key.startsWith(RECORD_KEY_PREFIX) && key !== STORED_PROFILE.key,
   );
-  return { profile: account.getProfile(), records, values: Object.fromEntries(values) };
+  const profile = account.getProfile();
+  // A professional's cached bookings, transcripts and notes are her members' data.
+  return { profile, records, values: profile.role === 'pro' ? {} : Object.fromEntries(values) };
 }
 
 /** Offers the account's data as one JSON file in the share sheet, and removes the file afterwards. */

@@ -46,6 +46,13 @@ export function createLockStore(services: Services, pins: PinStorage): LockStore
     store.setState(({ hasPin }) => ({ isLocked: hasPin }));
   }
 
+  /** Another account can have been opened while this one's PIN or fingerprint was being checked. */
+  function unlockAccount(accountId: string): void {
+    if (accountId === attachedAccountId) {
+      store.setState({ isLocked: false });
+    }
+  }
+
   subscribeToBackgroundTimeout(services, lockApp);
 
   return {
@@ -64,15 +71,17 @@ export function createLockStore(services: Services, pins: PinStorage): LockStore
     },
     verifyPin: (pin) => pins.verifyPin(getAccountId(), pin),
     async unlockWithPin(pin) {
-      await pins.verifyPin(getAccountId(), pin);
-      store.setState({ isLocked: false });
+      const accountId = getAccountId();
+      await pins.verifyPin(accountId, pin);
+      unlockAccount(accountId);
     },
     async unlockWithBiometrics(labels) {
+      const accountId = getAccountId();
       const isAccepted =
         store.getState().isBiometricUnlockEnabled &&
         (await services.biometrics.authenticate(labels));
       if (isAccepted) {
-        store.setState({ isLocked: false });
+        unlockAccount(accountId);
       }
       return isAccepted;
     },
