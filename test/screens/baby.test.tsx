@@ -123,6 +123,20 @@ describe('tracker', () => {
     expect(await screen.findByText('18 mois')).toBeOnTheScreen();
   });
 
+  it('replaces the pregnancy section when she goes back after a birth', async () => {
+    await renderSignedInApp('/tracking?section=pregnancy', {
+      records: { pregnancy: [buildPregnancy()] },
+    });
+    await tapControl('Ma grossesse est terminée');
+    await tapControl('Mon bébé est né', 'radio');
+    await tapControl('Enregistrer');
+    await screen.findByText(/Félicitations/);
+
+    await tapControl('Retour');
+
+    expect(await screen.findByText('Vaccinations')).toBeOnTheScreen();
+  });
+
   it('returns to the cycle after she removes her only child', async () => {
     await renderWithChildren('/tracking?section=baby');
     await tapControl('Modifier le prénom ou la date');

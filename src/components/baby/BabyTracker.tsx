@@ -1,23 +1,18 @@
-import { useFocusEffect, useRouter } from 'expo-router';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useRouter } from 'expo-router';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
 import { ChoiceGroup } from '@/components/Chip';
 import { MotherAndBaby } from '@/components/illustrations/pregnancy/MotherAndBaby';
 import { StatusView } from '@/components/StatusView';
+import { SectionRedirect } from '@/components/tracking/SectionRedirect';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useRecordSnapshot } from '@/hooks/useRecords';
 import { listBirths, type Birth } from '@/lib/baby/births';
 import { joinChildNames } from '@/lib/baby/childNames';
 
 import { BirthCards } from './BirthCards';
-
-function CycleSectionRedirect(): null {
-  const router = useRouter();
-  useFocusEffect(useCallback(() => router.setParams({ section: 'cycle' }), [router]));
-  return null;
-}
 
 function AddBabyPrompt(): ReactElement {
   const { t } = useTranslation();
@@ -54,7 +49,7 @@ export function BabyTracker(): ReactElement {
 
   if (!birth) {
     // She may have removed a child who died, so she is not invited to add one.
-    return hadBirthOnMount ? <CycleSectionRedirect /> : <AddBabyPrompt />;
+    return hadBirthOnMount ? <SectionRedirect section="cycle" /> : <AddBabyPrompt />;
   }
   return (
     <>

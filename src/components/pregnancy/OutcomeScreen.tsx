@@ -59,6 +59,7 @@ export function OutcomeScreen({ pregnancy }: { pregnancy: EndedPregnancy }): Rea
       {reason === 'birth' ? <BirthLinks /> : <AftercareCards />}
       <ConfirmationButton
         icon="rotate-ccw"
+        accent={reason === 'birth' ? 'danger' : 'primary'}
         label={t('pregnancy.reopening.action')}
         question={t('pregnancy.reopening.question')}
         message={t(`pregnancy.reopening.${reason === 'birth' ? 'birthMessage' : 'message'}`)}

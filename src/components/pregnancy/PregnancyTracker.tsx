@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
@@ -10,6 +10,7 @@ import { OilLamp } from '@/components/illustrations/pregnancy/OilLamp';
 import { PregnantWoman } from '@/components/illustrations/PregnantWoman';
 import { ListRow } from '@/components/ListRow';
 import { StatusView } from '@/components/StatusView';
+import { SectionRedirect } from '@/components/tracking/SectionRedirect';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useRecords } from '@/hooks/useRecords';
 import { findActivePregnancy, findLastEndedPregnancy } from '@/lib/pregnancy/pregnancyState';
@@ -51,12 +52,16 @@ export function PregnancyTracker(): ReactElement {
   const pregnancies = useRecords('pregnancy');
   const activePregnancy = findActivePregnancy(pregnancies);
   const endedPregnancy = findLastEndedPregnancy(pregnancies);
+  const [wasActiveOnMount] = useState(activePregnancy !== undefined);
 
   if (activePregnancy) {
     return <ActivePregnancy pregnancy={activePregnancy} />;
   }
   if (endedPregnancy && endedPregnancy.endedReason !== 'birth') {
     return <StoppedTracker />;
+  }
+  if (endedPregnancy && wasActiveOnMount) {
+    return <SectionRedirect section="baby" />;
   }
   return (
     <>

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import type { IllustrationComponent } from '@/components/illustrations/Canvas';
 import { SPACING } from '@/constants/theme';
+import { useColors } from '@/providers/ThemeProvider';
 
 const NARROW_WINDOW_WIDTH = 350;
 
@@ -29,7 +30,9 @@ export function AgeHeadline({
   illustration: Picture,
 }: AgeHeadlineProps): ReactElement {
   const { t } = useTranslation();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const colors = useColors();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < NARROW_WINDOW_WIDTH;
   return (
     <View style={styles.row}>
       <View style={styles.texts}>
@@ -37,11 +40,7 @@ export function AgeHeadline({
           {overline}
         </AppText>
         <AppText variant="title" role="heading" maxFontSizeMultiplier={1.3} style={styles.headline}>
-          {count !== undefined && (
-            <AppText variant="title" color="primary" style={styles.headline}>
-              {`${count} `}
-            </AppText>
-          )}
+          {count !== undefined && <Text style={{ color: colors.primary }}>{`${count} `}</Text>}
           {headline}
         </AppText>
         {remainingDays > 0 && (
