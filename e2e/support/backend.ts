@@ -1,4 +1,5 @@
 import { fork } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import path from 'node:path';
@@ -10,20 +11,27 @@ import { PREVIEW_DIRECTORY, ROOT_DIRECTORY } from './exportPreview';
 
 export type Backend = Awaited<ReturnType<typeof startBackend>>;
 
-/** Starts the real server on a database of its own, and a static server for the exported preview. */
-export async function startBackend() {
-  const serverProcess = fork('dev/e2eMain.ts', {
+async function forkServer(databaseName: string, port: string, logLines: string[]) {
+  const child = fork('dev/e2eMain.ts', [databaseName, port], {
     cwd: path.join(ROOT_DIRECTORY, 'server'),
     execArgv: ['--import', 'tsx'],
     stdio: ['ignore', 'pipe', 'inherit', 'ipc'],
   });
-  const logLines: string[] = [];
-  createInterface(serverProcess.stdout).on('line', (line) => logLines.push(line));
-  const exited = once(serverProcess, 'exit');
-  const [startup] = await Promise.race([once(serverProcess, 'message'), exited]);
+  createInterface(child.stdout).on('line', (line) => logLines.push(line));
+  const exited = once(child, 'exit');
+  const [startup] = await Promise.race([once(child, 'message'), exited]);
   if (!startup?.url) {
     throw new Error(`server exited with status ${startup} before listening`);
   }
+  return { child, exited, startup };
+}
+
+/** Starts the real server on a database of its own, and a static server for the exported preview. */
+export async function startBackend() {
+  const databaseName = `karite_e2e_${randomUUID()}`;
+  const logLines: string[] = [];
+  let server = await forkServer(databaseName, '0', logLines);
+  const { startup } = server;
 
   const previewServer = createServer(sirv(PREVIEW_DIRECTORY, { single: true, dev: true })).listen(
     0,
@@ -66,10 +74,19 @@ export async function startBackend() {
     /** Returns `{ token, user }` for this e-mail address, creating a Togolese member by default. */
     createSession: (fields: object = {}) =>
       callApi('POST', '/dev/sessions', { body: { email: 'afi@example.org', ...fields } }),
+    async killServer() {
+      server.child.kill('SIGKILL');
+      await server.exited;
+    },
+    /** Starts a killed server again on the same port and database, with its clock at `time`. */
+    async restartServer(time: string) {
+      server = await forkServer(databaseName, new URL(startup.url).port, logLines);
+      await callApi('POST', '/dev/clock', { body: { time } });
+    },
     async stop() {
       previewServer.close();
-      serverProcess.disconnect();
-      await exited;
+      server.child.disconnect();
+      await server.exited;
     },
   };
 }

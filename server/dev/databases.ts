@@ -44,6 +44,21 @@ export async function dropDatabase(databaseName: string): Promise<void> {
   await executeOnServer(sql`drop database if exists ${sql.identifier(databaseName)} with (force)`);
 }
 
+/** While unavailable, the database refuses connections, as it does during a restart. */
+export async function setDatabaseAvailability(
+  databaseName: string,
+  isAvailable: boolean,
+): Promise<void> {
+  await executeOnServer(
+    sql`alter database ${sql.identifier(databaseName)} allow_connections ${sql.raw(String(isAvailable))}`,
+  );
+  if (!isAvailable) {
+    await executeOnServer(
+      sql`select pg_terminate_backend(pid, 5000) from pg_stat_activity where datname = ${databaseName}`,
+    );
+  }
+}
+
 /** Deletes every row and queued job, and keeps the schema. */
 export async function clearDatabase(db: Database): Promise<void> {
   const { rows } = await db.execute<{ name: string }>(

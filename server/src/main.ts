@@ -34,7 +34,6 @@ await runEntryPoint(async () => {
   if (config.METRICS_PORT !== undefined) {
     createMetricsServer(dependencies.metrics).listen(config.METRICS_PORT, config.HOST);
   }
-  logger.info({ port: server.port }, 'server started');
 
   // Node's default handler prints the error's message, which can quote user data.
   process.on('uncaughtException', (error) => {
@@ -46,4 +45,5 @@ await runEntryPoint(async () => {
     await db.$client.end();
     logger.info('server stopped');
   });
+  logger.info({ port: server.port }, 'server started');
 });
