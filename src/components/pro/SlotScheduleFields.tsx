@@ -70,5 +70,5 @@ export function SlotScheduleFields({ form }: { form: SlotForm }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  column: { flexGrow: 1, minWidth: '48%' },
+  column: { flexGrow: 1, flexBasis: 160 },
 });
