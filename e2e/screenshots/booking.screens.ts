@@ -18,12 +18,15 @@ test('booking: from topic to request', async ({ backend, device, captureScreen }
   await backend.seedDatabase();
   await device.signIn();
   await device.tapControl(t('common.tabs.consult'), 'tab');
-  await captureScreen('booking-consult-empty', device.getText(t('booking.consult.empty.upcoming.title')));
+  await captureScreen(
+    'booking-consult-empty',
+    device.getText(t('booking.consult.empty.upcoming.title')),
+  );
   await device.tapControl(t('booking.book'));
   await captureScreen('booking-topics', device.getText(t('booking.filters.topic')));
   await device.tapControl(t('booking.topics.contraception'));
   await captureScreen('booking-professionals', device.getText('Dr Essi Lawson'));
-  await device.tapControl(t('booking.modes.any'));
+  await device.tapControl(t('booking.filters.anyModeChip'));
   await captureScreen('booking-filters', device.getText(t('booking.filters.title')));
   await device.tapControl(t('booking.filters.apply'));
   await device.tapControl('Dr Essi Lawson');
@@ -31,7 +34,10 @@ test('booking: from topic to request', async ({ backend, device, captureScreen }
   await captureScreen('booking-slots-soon', device.getText(t('booking.slots.startsSoon')));
   await device.tapControl(/23/, 'radio');
   await getTimes(device).nth(2).click();
-  await captureScreen('booking-slots-held', getTimes(device).and(device.page.getByRole('radio', { checked: true })));
+  await captureScreen(
+    'booking-slots-held',
+    getTimes(device).and(device.page.getByRole('radio', { checked: true })),
+  );
   await device.tapControl(t('booking.slots.submit'));
   await captureScreen('booking-sent', device.getText(t('booking.sent.title')));
 });
@@ -77,10 +83,23 @@ test('booking: loading and failures', async ({ device, captureScreen }) => {
 
 test('booking: open appointments', async ({ backend, device, captureScreen }) => {
   const { t } = device;
-  const participants = { member: await device.signIn({ displayName: 'Afi' }), professional: await createProfessional(backend) };
-  const joinable = await createConfirmedBooking(backend, { ...participants, start: '2027-03-22T09:10:00Z', mode: 'video' });
-  const answered = await createRequestedBooking(backend, { ...participants, start: '2027-03-23T10:30:00Z' });
-  const requested = await createRequestedBooking(backend, { ...participants, start: '2027-03-26T15:00:00Z' });
+  const participants = {
+    member: await device.signIn({ displayName: 'Afi' }),
+    professional: await createProfessional(backend),
+  };
+  const joinable = await createConfirmedBooking(backend, {
+    ...participants,
+    start: '2027-03-22T09:10:00Z',
+    mode: 'video',
+  });
+  const answered = await createRequestedBooking(backend, {
+    ...participants,
+    start: '2027-03-23T10:30:00Z',
+  });
+  const requested = await createRequestedBooking(backend, {
+    ...participants,
+    start: '2027-03-26T15:00:00Z',
+  });
   await device.launchApp(`/appointments/${requested.id}`);
   await captureScreen('booking-detail-requested', device.getText(t('booking.states.requested')));
   await device.tapControl(t('booking.cancellation.requested.action'));
@@ -90,7 +109,10 @@ test('booking: open appointments', async ({ backend, device, captureScreen }) =>
   await device.launchApp('/home');
   await captureScreen('booking-home', device.getText(t('booking.updates.confirmed')));
   await device.tapControl(new RegExp(`^${t('booking.updates.open')}$`));
-  await captureScreen('booking-detail-confirmed', device.getText(t('booking.cancellation.confirmed.action')));
+  await captureScreen(
+    'booking-detail-confirmed',
+    device.getText(t('booking.cancellation.confirmed.action')),
+  );
   await device.launchApp(`/appointments/${joinable.id}`);
   await device.tapControl(t('booking.cancellation.confirmed.action'));
   await captureScreen('booking-detail-too-late', device.getText(t('errors.cancellation_too_late')));
@@ -103,10 +125,20 @@ test('booking: past appointments', async ({ backend, device, captureScreen }) =>
   const { t } = device;
   const professional = await createProfessional(backend);
   const participants = { member: await device.signIn(), professional };
-  const declined = await createRequestedBooking(backend, { ...participants, start: '2027-03-24T09:00:00Z' });
+  const declined = await createRequestedBooking(backend, {
+    ...participants,
+    start: '2027-03-24T09:00:00Z',
+  });
   await patchBooking(backend, professional, declined.id, 'decline');
-  const done = await createConfirmedBooking(backend, { ...participants, start: '2027-03-22T10:00:00Z', mode: 'video' });
-  const proAbsent = await createConfirmedBooking(backend, { ...participants, start: '2027-03-22T11:00:00Z' });
+  const done = await createConfirmedBooking(backend, {
+    ...participants,
+    start: '2027-03-22T10:00:00Z',
+    mode: 'video',
+  });
+  const proAbsent = await createConfirmedBooking(backend, {
+    ...participants,
+    start: '2027-03-22T11:00:00Z',
+  });
   await createConfirmedBooking(backend, { ...participants, start: '2027-03-22T15:00:00Z' });
   await markJoined(backend, proAbsent.id, 'member');
   await markJoined(backend, done.id, 'member');
@@ -114,7 +146,9 @@ test('booking: past appointments', async ({ backend, device, captureScreen }) =>
   await device.setTime('2027-03-23T09:00:00Z');
   await backend.callApi('PUT', `/consultations/${done.id}/note`, {
     token: professional.token,
-    body: { text: 'Nous avons parlé de l’implant et de la pilule. Passez au centre de santé cette semaine pour faire votre choix.' },
+    body: {
+      text: 'Nous avons parlé de l’implant et de la pilule. Passez au centre de santé cette semaine pour faire votre choix.',
+    },
   });
 
   await device.launchApp('/consult?list=past');

@@ -3,6 +3,9 @@ import { buildBooking, buildSlot, listRequests, MIDWIFE } from '@test/bookingFac
 import { createTestApp, renderSignedInApp, START_TIME, tapControl } from '@test/renderApp';
 import { screen, waitFor } from '@testing-library/react-native';
 
+// The real sheet's animations need native modules. The end-to-end tests run it.
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/mock'));
+
 const MORNING_SLOT = buildSlot('2027-03-23T10:30:00Z');
 const AFTERNOON_SLOT = buildSlot('2027-03-23T15:00:00Z');
 const SUBMIT_LABEL = 'Demander ce rendez-vous';

@@ -46,7 +46,6 @@ function SlotForm({
       <StatusView
         illustration={AlarmClock}
         title={t('booking.slots.empty')}
-        message={errorMessage}
         action={{ label: t('booking.slots.emptyAction'), onPress: onDismiss }}
       />
     );
@@ -62,9 +61,8 @@ function SlotForm({
         showsMode={filter.mode === undefined}
         onSelect={selectSlot}
       />
-      {hold ? (
-        <HoldSummary hold={hold} />
-      ) : (
+      {hold && <HoldSummary hold={hold} />}
+      {!hold && !errorMessage && (
         <Notice accent="primary" icon="clock" text={t('booking.slots.holdHint')} />
       )}
       {errorMessage ? <Notice accent="danger" icon="alert-circle" text={errorMessage} /> : null}

@@ -50,6 +50,7 @@ export function SlotScheduleFields({ form }: { form: SlotForm }): ReactElement {
       <FormField label={t('pro.slotForm.weekdays')} error={getFieldError('weekdays')}>
         <MultipleChoiceGroup
           choices={weekdayChoices}
+          chipStyle={styles.weekday}
           values={draft.weekdays}
           onChange={(weekdays) => updateDraft({ weekdays })}
         />
@@ -69,6 +70,8 @@ export function SlotScheduleFields({ form }: { form: SlotForm }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // Wide enough for the check mark, so that a tap does not move the other chips.
+  weekday: { minWidth: '22.5%', paddingHorizontal: SPACING.xs },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   column: { flexGrow: 1, flexBasis: 160 },
 });

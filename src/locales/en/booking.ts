@@ -68,7 +68,7 @@ export const booking: typeof fr.booking = {
     holdExpired: 'This slot is no longer kept for you. You can ask for it if it is still free.',
     startsSoon: 'This is less than 2 hours away: once accepted, it cannot be cancelled.',
     submit: 'Request this appointment',
-    empty: 'All their slots have just been taken',
+    empty: 'No slot is available any more',
     emptyAction: 'See other health workers',
   },
   sent: {

@@ -11,7 +11,7 @@ export const booking = {
     prenatal: 'La grossesse et l’arrivée du bébé.',
     advice: 'Les règles, le corps, ou toute autre question.',
   },
-  modes: { chat: 'Par écrit', video: 'Vidéo', any: 'Écrit ou vidéo' },
+  modes: { chat: 'Par\u00a0écrit', video: 'Vidéo', any: 'Écrit ou vidéo' },
   specialties: { midwife: 'Sage-femme', doctor: 'Médecin', counsellor: 'Écoute et conseil' },
   minutes: '{{minutes}}\u00a0min',
   join: 'Rejoindre',
@@ -69,7 +69,7 @@ export const booking = {
     startsSoon:
       'C’est dans moins de 2 heures : une fois accepté, ce rendez-vous ne pourra plus être annulé.',
     submit: 'Demander ce rendez-vous',
-    empty: 'Tous ses créneaux viennent d’être pris',
+    empty: 'Plus aucun créneau disponible',
     emptyAction: 'Voir les autres soignants',
   },
   sent: {
