@@ -221,3 +221,13 @@ test('consultation: a call degrades', async ({ openDevice, captureScreen }) => {
     await captureScreen(`consultation-call-fallback-${media}`, retryButton);
   }
 });
+
+test('consultation: the socket is unreachable', async ({ device, captureScreen }) => {
+  await device.page.routeWebSocket(/\/ws\?/, (socket) => socket.close());
+  await enterRoom(device, (await bookConsultation(device, { mode: 'video' })).booking.id);
+  await sendMessage(device, 'Bonjour');
+  await captureScreen(
+    'consultation-connection-lost',
+    device.getText(device.t('consultation.connection.lost')),
+  );
+});

@@ -16,7 +16,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 describe('the chat', () => {
   it('shows a waiting state until the professional arrives', async () => {
     const { receiveEvent } = await renderRoom({ booking: { proJoinedAt: null } });
-    await screen.findByText(/Akossiwa n’est pas encore là/);
+    await screen.findByText(/Akossiwa Mensah n’est pas encore là/);
 
     await receiveEvent({ type: 'booking', booking: buildRoomBooking() });
 

@@ -17,10 +17,10 @@ const DOT_DELAYS_MS = [0, 160, 320];
 const PULSE_TIMING = { duration: 480 };
 
 function Dot({ delayMs }: { delayMs: number }): ReactElement {
-  const opacity = useSharedValue(0.3);
+  const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   useEffect(() => {
-    opacity.set(withDelay(delayMs, withRepeat(withTiming(1, PULSE_TIMING), -1, true)));
+    opacity.set(withDelay(delayMs, withRepeat(withTiming(0.3, PULSE_TIMING), -1, true)));
   }, [opacity, delayMs]);
   return <Animated.View style={[useStyles().dot, pulseStyle]} />;
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { IconCircle } from '@/components/Icon';
+import { AlarmClock } from '@/components/illustrations/booking/AlarmClock';
 import { useBookingTexts } from '@/hooks/booking/useBookingTexts';
 import { useProfile } from '@/hooks/useProfile';
 import type { Booking } from '@/lib/booking/bookings';
@@ -27,7 +28,7 @@ export function EndCard({ booking }: { booking: Booking }): ReactElement {
   }
   return (
     <ThreadCard
-      picture={<IconCircle name="calendar" accent="warning" />}
+      picture={<AlarmClock size={88} />}
       title={t('consultation.ended.missedTitle')}
       message={explanation}
     >

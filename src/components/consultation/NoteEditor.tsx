@@ -42,7 +42,7 @@ export function NoteEditor({
 }: RoomProps & { onClose(): void }): ReactElement {
   const { t } = useTranslation();
   const sharedText = useSharedNote(booking).text;
-  const { text, setText, isSaved } = useDraft(`note/${booking.id}`, sharedText);
+  const { text, setText, isSaved, errorMessage } = useDraft(`note/${booking.id}`, sharedText);
   const note = normalizeMessageText(text);
   const remainingCount = MAX_NOTE_LENGTH - note.length;
   const canShare = booking.state === 'done';
@@ -76,7 +76,7 @@ export function NoteEditor({
         label={t('consultation.note.label')}
         placeholder={t('consultation.note.placeholder')}
         hint={t('chat.remaining', { count: remainingCount })}
-        error={remainingCount < 0 ? t('chat.excess', { count: -remainingCount }) : undefined}
+        error={remainingCount < 0 ? t('chat.excess', { count: -remainingCount }) : errorMessage}
         value={text}
         onChangeText={setText}
         style={styles.input}

@@ -11,7 +11,7 @@ import type { RoomProps } from './RoomProps';
 
 export function RoomComposer({ room, booking }: RoomProps): ReactElement {
   const { t } = useTranslation();
-  const { text, setText } = useDraft(`message/${booking.id}`);
+  const { text, setText, errorMessage: draftErrorMessage } = useDraft(`message/${booking.id}`);
   const sending = useAction(
     async ({ body, sentText }: { body: string; sentText: string }) => {
       await room.sendMessage(body);
@@ -23,7 +23,9 @@ export function RoomComposer({ room, booking }: RoomProps): ReactElement {
     { errorDisplay: 'inline' },
   );
   const errorMessage =
-    sending.error instanceof OutboxFullError ? t('consultation.outboxFull') : sending.errorMessage;
+    sending.error instanceof OutboxFullError
+      ? t('consultation.outboxFull')
+      : (sending.errorMessage ?? draftErrorMessage);
 
   function handleChangeText(nextText: string): void {
     setText(nextText);

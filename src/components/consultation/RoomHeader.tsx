@@ -66,7 +66,7 @@ export function RoomHeader({
         {isPeerOnline && <View style={styles.onlineDot} />}
       </View>
       <View style={styles.texts}>
-        <AppText variant="heading" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <AppText variant="label" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.3}>
           {name}
         </AppText>
         <AppText

@@ -1,10 +1,12 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { MessageBubble } from '@/components/chat/MessageBubble';
 import { MessageList } from '@/components/chat/MessageList';
 import { TypingIndicator } from '@/components/chat/TypingIndicator';
+import { SPACING } from '@/constants/theme';
 import { usePeer } from '@/hooks/consultation/usePeer';
 import { useProfile } from '@/hooks/useProfile';
 import { useStoredValue } from '@/hooks/useStoredValue';
@@ -51,14 +53,19 @@ export function RoomThread({ room, booking, onCall, onOpenNote }: RoomThreadProp
       renderItem={renderItem}
       header={isRunning && <WelcomeCard booking={booking} />}
       footer={
-        <>
-          {isRunning && isPeerTyping && (
-            <TypingIndicator label={t('consultation.typing', { name })} />
-          )}
-          {!isRunning && <EndCard booking={booking} />}
-          {booking.state === 'done' && <VisitNoteCard booking={booking} onEdit={onOpenNote} />}
-        </>
+        isRunning ? (
+          isPeerTyping && <TypingIndicator label={t('consultation.typing', { name })} />
+        ) : (
+          <View style={styles.outcome}>
+            <EndCard booking={booking} />
+            {booking.state === 'done' && <VisitNoteCard booking={booking} onEdit={onOpenNote} />}
+          </View>
+        )
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  outcome: { paddingTop: SPACING.sm, paddingBottom: SPACING.lg, gap: SPACING.md },
+});

@@ -1,14 +1,13 @@
 import { getSlotEnd, JOIN_TIMEOUT_MS } from '@shared/bookingTimes';
 import { addMilliseconds } from '@shared/time';
-import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
 import { ChatBubbles } from '@/components/illustrations/ChatBubbles';
 import { Hourglass } from '@/components/illustrations/consultation/Hourglass';
 import { Tag } from '@/components/Tag';
+import { UrgentHelpButton } from '@/components/urgentHelp/UrgentHelpButton';
 import { SPACING } from '@/constants/theme';
 import { usePeer } from '@/hooks/consultation/usePeer';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
@@ -20,7 +19,6 @@ import { ThreadCard } from './ThreadCard';
 /** The waiting state until the other person arrives, then a greeting. */
 export function WelcomeCard({ booking }: { booking: Booking }): ReactElement {
   const { t } = useTranslation();
-  const router = useRouter();
   const { role } = useProfile();
   const { formatTime } = useDateFormatter();
   const { name, hasJoined } = usePeer(booking);
@@ -34,7 +32,7 @@ export function WelcomeCard({ booking }: { booking: Booking }): ReactElement {
       title={t(`${texts}.title`)}
       message={t(`${texts}.message`, { name, time: formatTime(joinDeadline) })}
     >
-      <View style={styles.tags}>
+      <View style={styles.row}>
         <Tag icon="clock" label={t('consultation.welcome.slot', slotTimes)} />
         {role === 'pro' && (
           <>
@@ -46,18 +44,14 @@ export function WelcomeCard({ booking }: { booking: Booking }): ReactElement {
         )}
       </View>
       {role === 'member' && !hasJoined && (
-        <Button
-          variant="text"
-          accent="danger"
-          icon="phone"
-          label={t('common.needHelpNow')}
-          onPress={() => router.push('/urgent-help')}
-        />
+        <View style={styles.row}>
+          <UrgentHelpButton />
+        </View>
       )}
     </ThreadCard>
   );
 }
 
 const styles = StyleSheet.create({
-  tags: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.sm },
 });

@@ -1,7 +1,8 @@
 import { useEffect, useEffectEvent, useState, type Dispatch, type SetStateAction } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { useShowError } from '@/hooks/useAction';
+import { describeError } from '@/lib/describeError';
 import { useAccount } from '@/providers/AccountProvider';
 import { useServices } from '@/providers/RuntimeProvider';
 import { findDraft, saveDraft, type DraftKey } from '@/stores/consultation/drafts';
@@ -13,6 +14,8 @@ interface Draft {
   setText: Dispatch<SetStateAction<string>>;
   /** True when `text` differs from the initial text and is on disk. */
   isSaved: boolean;
+  /** Why the last save failed. */
+  errorMessage: string | undefined;
 }
 
 export function useSavedDraft(key: DraftKey): string | undefined {
@@ -24,13 +27,17 @@ export function useSavedDraft(key: DraftKey): string | undefined {
 export function useDraft(key: DraftKey, initialText = ''): Draft {
   const { values } = useAccount();
   const { lifecycle } = useServices();
-  const showError = useShowError();
+  const { t } = useTranslation();
+  const [errorMessage, setErrorMessage] = useState<string>();
   const savedText = useSavedDraft(key);
   const [text, setText] = useState(savedText ?? initialText);
   const isEdited = text !== initialText;
 
   const saveText = useEffectEvent(() => {
-    saveDraft(values, key, isEdited ? text : undefined).catch(showError);
+    saveDraft(values, key, isEdited ? text : undefined).then(
+      () => setErrorMessage(undefined),
+      (error: unknown) => setErrorMessage(describeError(t, error)),
+    );
   });
 
   useEffect(() => {
@@ -47,5 +54,5 @@ export function useDraft(key: DraftKey, initialText = ''): Draft {
     };
   }, [lifecycle]);
 
-  return { text, setText, isSaved: savedText === text };
+  return { text, setText, isSaved: savedText === text, errorMessage };
 }

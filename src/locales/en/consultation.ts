@@ -96,7 +96,7 @@ export const consultation: typeof fr.consultation = {
       speaker: {
         title: 'Speaker',
         enabled: 'People around you can hear the call.',
-        disabled: 'More private: at your ear or with earphones.',
+        disabled: 'Off: you listen at your ear or with earphones.',
       },
       video: { title: 'With video', cost: 'About 5 MB a minute' },
       audio: { title: 'Voice only', cost: 'About 1 MB a minute' },

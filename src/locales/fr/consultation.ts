@@ -83,7 +83,7 @@ export const consultation = {
   },
   call: {
     open: 'Appel vidéo ou audio',
-    available: 'Vous pouvez aussi vous parler',
+    available: 'Parler de vive voix',
     invitation: '{{name}} vous appelle',
     start: 'Appeler',
     answer: 'Répondre',
@@ -92,7 +92,7 @@ export const consultation = {
       speaker: {
         title: 'Haut-parleur',
         enabled: 'On peut entendre l’appel autour de vous.',
-        disabled: 'Plus discret : à l’oreille ou avec des écouteurs.',
+        disabled: 'Coupé : vous écoutez à l’oreille ou avec des écouteurs.',
       },
       video: { title: 'Avec la vidéo', cost: 'Environ 5 Mo par minute' },
       audio: { title: 'Voix seulement', cost: 'Environ 1 Mo par minute' },

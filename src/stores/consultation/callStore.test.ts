@@ -5,6 +5,7 @@ import { createFakeRouter } from '@dev/fakes/fakeRouter';
 import { createApiClient } from '@/lib/api/client';
 import { findTrack } from '@/lib/consultation/localMedia';
 
+import { createConnectionStore } from '../connectionStore';
 import { createCallStore } from './callStore';
 
 beforeEach(() => jest.useFakeTimers());
@@ -23,7 +24,11 @@ function createParticipant(role, sendEvent) {
     getProfile: () => ({ role }),
     getServerTime: phone.clock.now,
   };
-  const call = createCallStore({ services, account, bookingId: 'booking' }, sendEvent, jest.fn());
+  const call = createCallStore(
+    { services, connection: createConnectionStore(services), account, bookingId: 'booking' },
+    sendEvent,
+    jest.fn(),
+  );
   return {
     phone,
     services,
@@ -45,6 +50,9 @@ function createParticipants() {
     link.isUp && setTimeout(() => recipient.call.handleEvent(event), 5);
   const member = createParticipant('member', (event) => relayEvent(pro, event));
   const pro = createParticipant('pro', (event) => relayEvent(member, event));
+  for (const { call } of [member, pro]) {
+    call.handleEvent({ type: 'presence', isPeerOnline: true });
+  }
   const listStates = () => [member.call.getState(), pro.call.getState()];
   return { member, pro, link, listStates };
 }
@@ -75,6 +83,16 @@ describe('starting', () => {
     const { member, pro } = createParticipants();
 
     await pro.startCall('video');
+
+    expect(member.phone.listEvents('trackStarted')).toEqual([]);
+  });
+
+  it('captures nothing once she has left the app', async () => {
+    const { member } = createParticipants();
+
+    const starting = member.startCall('video');
+    member.phone.setSwitch('app', 'background');
+    await starting;
 
     expect(member.phone.listEvents('trackStarted')).toEqual([]);
   });

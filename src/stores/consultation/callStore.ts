@@ -37,7 +37,7 @@ export interface CallStore extends StoreApi<CallState>, CallControls {
 
 /** Each participant announces her side. When both are in the call, the professional sends the offer. */
 export function createCallStore(
-  { services, account, bookingId }: Omit<RoomContext, 'connection'>,
+  { services, connection, account, bookingId }: RoomContext,
   sendEvent: (event: ClientEvent) => void,
   onError: (error: unknown) => void,
 ): CallStore {
@@ -72,7 +72,9 @@ export function createCallStore(
       findTrack(store.getState().localStream, 'video')?.stop();
     } else {
       // The peer leaves too, even if her signal never arrives.
-      store.setState(session ? { peer: null } : {});
+      if (session) {
+        store.setState({ peer: null });
+      }
       releaseCall();
     }
     announceSide({ media: step.media, reason: step.isCausedByPeer ? null : step.reason });
@@ -151,13 +153,15 @@ export function createCallStore(
     const iceConfiguration = await readData(
       account.api.GET('/consultations/{bookingId}/ice-configuration', { params }),
     );
-    if (signal.aborted) {
+    if (signal.aborted || !connection.getState().isForeground) {
       return;
     }
     releaseCall();
     services.audio.pause();
     const capture = await captureMedia(webRtc, media);
     if ('failure' in capture) {
+      // A new id tells the peer that this is an attempt, not a repeated announcement.
+      store.setState({ local: { ...INITIAL_CALL_SIDE, callId: crypto.generateUuid() } });
       stepDown({ media: 'chat', reason: capture.failure, isCausedByPeer: false });
     } else if (signal.aborted) {
       releaseStream(capture.stream);

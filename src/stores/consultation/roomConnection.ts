@@ -19,6 +19,7 @@ import { SERVER_CLOCK, type Account } from '../account';
 import type { ConnectionStore } from '../connectionStore';
 
 const RECONNECT_BACKOFF = { initialMs: SECOND_MS, maxMs: 20 * SECOND_MS };
+const ROOM_CLOSED_CODE = REFUSAL_CLOSE_CODE_OFFSET + 409;
 
 type Page = Schemas['ConsultationPage'];
 
@@ -106,7 +107,13 @@ export function createRoomConnection(
       onClose(code) {
         // After a refusal, the download finds the cause and handles a revoked token.
         isSocketAllowed = code < REFUSAL_CLOSE_CODE_OFFSET;
-        handleFailure(null);
+        if (code === ROOM_CLOSED_CODE && failureCount === 0) {
+          // The consultation ended, which must not look like a network failure.
+          failureCount += 1;
+          reconnect();
+        } else {
+          handleFailure(null);
+        }
       },
     });
   }
