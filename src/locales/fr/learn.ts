@@ -20,7 +20,8 @@ export const learn = {
   refresh: 'Actualiser',
   browseArticles: 'Voir les articles',
   library: {
-    firstConnection: 'Il faut du réseau la première fois. Ensuite, les articles se lisent sans réseau.',
+    firstConnection:
+      'Il faut du réseau la première fois. Ensuite, les articles se lisent sans réseau.',
     incomplete: 'Tout n’est pas encore arrivé. Le reste viendra avec le réseau.',
     unsaved: 'Le téléphone est plein. Libérez de la place pour lire sans réseau.',
   },
@@ -54,7 +55,7 @@ export const learn = {
   article: {
     readingTime: '{{minutes}}\u00a0min de lecture',
     review: 'Relu par {{reviewer}} le {{date}}',
-    book: 'Pas urgent ? Prendre rendez-vous',
+    book: 'Pas urgent ? Consulter',
     related: 'À lire aussi',
   },
   search: {

@@ -1,4 +1,5 @@
 import { File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 import { fileStore } from './files';
 
@@ -47,8 +48,10 @@ describe('a library file', () => {
 });
 
 describe('an account file', () => {
-  it("is in the app's private directory", () => {
-    expect(fileStore.getAccountFileUri('a', '1.mp3')).toBe(`${Paths.document.uri}accounts/a/1.mp3`);
+  it('is in a private directory that the system does not back up', () => {
+    const { uri } = Platform.select({ ios: Paths.cache, android: Paths.document });
+
+    expect(fileStore.getAccountFileUri('a', '1.mp3')).toBe(`${uri}accounts/a/1.mp3`);
   });
 
   it('reports its size once downloaded', async () => {

@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 import type { FileStore } from '../../LearnServices';
 
@@ -9,8 +10,10 @@ function getLibraryDirectory(): Directory {
   return new Directory(Paths.document, 'library');
 }
 
+/** iOS copies `Paths.document` to iCloud backups, which would reveal what she downloaded. */
 function getAccountDirectory(accountId: string): Directory {
-  return new Directory(Paths.document, 'accounts', accountId);
+  const rootDirectory = Platform.OS === 'ios' ? Paths.cache : Paths.document;
+  return new Directory(rootDirectory, 'accounts', accountId);
 }
 
 function deleteIfExists(entry: File | Directory): void {
