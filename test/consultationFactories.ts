@@ -63,6 +63,10 @@ export async function createRoomApp({ role = 'member', booking = {}, messages = 
   setHandler('put', '/consultations/{bookingId}/note', ({ body }) =>
     updateBooking({ note: body.text }),
   );
+  setHandler('get', '/consultations/{bookingId}/ice-configuration', () => ({
+    iceServers: [],
+    iceTransportPolicy: 'all',
+  }));
   setHandler('patch', '/bookings/{id}', () => updateBooking(DONE_FIELDS));
   await app.signIn({ role });
 

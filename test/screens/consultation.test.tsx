@@ -13,6 +13,8 @@ import {
 import { tapControl, typeText } from '@test/renderApp';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/mock'));
+
 describe('the chat', () => {
   it('shows a waiting state until the professional arrives', async () => {
     const { receiveEvent } = await renderRoom({ booking: { proJoinedAt: null } });

@@ -30,15 +30,15 @@ export function useThreadScroll<Item extends { id: string; isOwn?: boolean }>(
     }
   }, [list, latestOwnId]);
 
-  /** A received item that is taller than the viewport is shown from its first line. */
+  /** Scrolls to a received item, and to its first line when it is taller than the viewport. */
   function recordHeight(view: MeasuredView, { nativeEvent }: LayoutChangeEvent): void {
     heights.current[view] = nativeEvent.layout.height;
     const { list: listHeight, footer: footerHeight, latestRow: rowHeight } = heights.current;
     if (!listHeight || footerHeight === undefined || rowHeight === undefined) {
       return;
     }
-    const offset = footerHeight + rowHeight - listHeight;
-    if (offset > 0 && !latestOwnId && !isScrolledBack && revealedId.current !== latestItem?.id) {
+    const offset = Math.max(0, footerHeight + rowHeight - listHeight);
+    if (!latestOwnId && !isScrolledBack && revealedId.current !== latestItem?.id) {
       list.current?.scrollToOffset({ offset, animated: false });
     }
     revealedId.current = latestItem?.id;
