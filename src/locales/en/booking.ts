@@ -13,7 +13,7 @@ export const booking: typeof fr.booking = {
     prenatal: 'Pregnancy and getting ready for the baby.',
     advice: 'Periods, your body, or any other question.',
   },
-  modes: { chat: 'Chat', video: 'Video', any: 'Chat or video' },
+  modes: { chat: 'Chat', video: 'Video', any: 'Either' },
   specialties: { midwife: 'Midwife', doctor: 'Doctor', counsellor: 'Counsellor' },
   minutes: '{{minutes}}\u00a0min',
   join: 'Join',
@@ -47,12 +47,12 @@ export const booking: typeof fr.booking = {
     apply: 'Show health workers',
   },
   professionals: {
-    nextSlot: 'Free {{time}}',
+    nextSlot: 'Available {{time}}',
     verified: 'Verified profile',
     privacy:
       'The health worker sees your nickname, age group, country, language and topic. Never your number or e-mail.',
     empty: {
-      title: 'Nobody is free right now',
+      title: 'Nobody is available right now',
       widenMode: 'Search both chat and video for more choice.',
       widenModeAction: 'Search chat and video',
       widenOther: 'Try another topic or another country, or come back later.',

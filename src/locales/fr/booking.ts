@@ -11,7 +11,7 @@ export const booking = {
     prenatal: 'La grossesse et l’arrivée du bébé.',
     advice: 'Les règles, le corps, ou toute autre question.',
   },
-  modes: { chat: 'Par\u00a0écrit', video: 'Vidéo', any: 'Écrit ou vidéo' },
+  modes: { chat: 'Par\u00a0écrit', video: 'Vidéo', any: 'Les deux' },
   specialties: { midwife: 'Sage-femme', doctor: 'Médecin', counsellor: 'Écoute et conseil' },
   minutes: '{{minutes}}\u00a0min',
   join: 'Rejoindre',
