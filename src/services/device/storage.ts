@@ -18,7 +18,10 @@ async function createCipher(keyBytes: Uint8Array): Promise<Cipher> {
     async decrypt(ciphertext) {
       // On Android, fromCombined accepts bytes only, although its type allows base64.
       const sealedData = Crypto.AESSealedData.fromCombined(toByteArray(ciphertext));
-      return new TextDecoder().decode(await Crypto.aesDecryptAsync(sealedData, key));
+      const plaintextBuffer = await Crypto.aesDecryptAsync(sealedData, key);
+      // Before Android 10, the buffer has `tagSize` zero bytes after the plaintext.
+      const { combinedSize, ivSize, tagSize } = sealedData;
+      return new TextDecoder().decode(plaintextBuffer.subarray(0, combinedSize - ivSize - tagSize));
     },
   };
 }
