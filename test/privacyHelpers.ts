@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildCycleEntry } from './factories';
-import { createTestApp, START_TIME, tapControl, typeText } from './renderApp';
+import { createTestApp, tapControl, typeText } from './renderApp';
 
 export const EMAIL = 'afi@example.org';
 export const PIN = '2580';
@@ -15,7 +15,7 @@ export const GREETING = 'Bonjour Afi';
 export async function createMemberApp({ pin = PIN, user = {}, ...options } = {}) {
   const app = createTestApp(options);
   await app.signIn({ displayName: 'Afi', ...user });
-  await app.runtime.device.updateState({ consent: { version: 1, acceptedAt: START_TIME } });
+  await app.runtime.device.updateState({ consent: { version: 1 } });
   await app.saveRecord('cycleEntry', buildCycleEntry());
   await app.syncNow();
   app.server.pins.set(EMAIL, pin);

@@ -24,6 +24,12 @@ test('settings: menu, profile, notifications and PIN', async ({ device, captureS
   await device.tapControl(t('settings.pin.lockNow'));
   await enterPin(device);
   await captureScreen('settings-pin', device.getText(t('settings.pin.biometrics.title')));
+  await device.tapControl(t('settings.pin.biometrics.title'), 'switch');
+  await captureScreen(
+    'settings-pin-biometrics',
+    device.getText(t('settings.pin.enableBiometrics.message')),
+  );
+  await device.tapControl(t('common.back'));
   await device.tapControl(t('settings.pin.remove.header'));
   await captureScreen('settings-pin-remove', device.getText(t('settings.pin.remove.message')));
   await device.launchApp('/settings');
@@ -31,6 +37,21 @@ test('settings: menu, profile, notifications and PIN', async ({ device, captureS
   await captureScreen('settings-menu', device.getText(t('settings.sections.privacy')));
   await device.tapControl(t('settings.export.action'));
   await captureScreen('settings-pin-check', device.getText(t('privacy.pin.reason')));
+});
+
+test('settings: a PIN that only the server received', async ({
+  device,
+  backend,
+  captureScreen,
+}) => {
+  const { token } = await device.signIn();
+  await backend.callApi('PUT', '/me/pin', { token, body: { newPin: '7391' } });
+  await device.launchApp('/settings/pin');
+  await choosePin(device);
+  await captureScreen(
+    'settings-pin-recovery',
+    device.getText(device.t('settings.pin.serverPin.title')),
+  );
 });
 
 test('settings: devices', async ({ device, backend, captureScreen }) => {

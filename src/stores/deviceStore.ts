@@ -15,7 +15,8 @@ export interface DeviceState {
   country: Country | null;
   /** The answer given on Welcome. It moves into the encrypted profile when an account opens. */
   ageBand: AgeBand | null;
-  consent: { version: number; acceptedAt: string } | null;
+  /** The accepted privacy notice. It has no date, which would tell when she began to use the app. */
+  consent: { version: number } | null;
   activeAccountId: string | null;
   localAccounts: LocalAccount[];
 }

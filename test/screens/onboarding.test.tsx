@@ -11,7 +11,7 @@ import {
   verifyEmail,
   WELCOME_TITLE,
 } from '@test/privacyHelpers';
-import { createTestApp, START_TIME, tapControl, typeText } from '@test/renderApp';
+import { createTestApp, tapControl, typeText } from '@test/renderApp';
 import { screen, waitFor } from '@testing-library/react-native';
 
 const HOME_PROMPT = 'Commencez à suivre votre cycle ou votre grossesse';
@@ -28,7 +28,7 @@ async function renderSignIn({ accountPin = null } = {}) {
   await app.runtime.device.updateState({
     country: 'TG',
     ageBand: '20-24',
-    consent: { version: 1, acceptedAt: START_TIME },
+    consent: { version: 1 },
   });
   app.server.pins.set(EMAIL, accountPin);
   await app.renderRoute();

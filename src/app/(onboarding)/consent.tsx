@@ -27,10 +27,10 @@ const SUMMARY_POINTS = [
 export default function ConsentScreen(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  const { device, services } = useRuntime();
+  const { device } = useRuntime();
   const consent = useAction(async () => {
     await device.updateState({
-      consent: { version: PRIVACY_NOTICE_VERSION, acceptedAt: services.clock.now().toISOString() },
+      consent: { version: PRIVACY_NOTICE_VERSION },
     });
     router.push('/sign-in');
   });

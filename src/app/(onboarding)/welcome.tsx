@@ -21,6 +21,7 @@ import { useRuntime } from '@/providers/RuntimeProvider';
 
 /** Below this window height in dp, a smaller picture keeps the countries in view. */
 const SHORT_WINDOW_HEIGHT = 720;
+const FULL_PICTURE_WINDOW_WIDTH = 360;
 
 export default function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
@@ -28,7 +29,9 @@ export default function WelcomeScreen(): ReactElement {
   const { language, country, localAccounts } = useDeviceState();
   const update = useAction(useRuntime().device.updateState);
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const pictureScale = useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 0.55 : 1;
+  const { width, height } = useWindowDimensions();
+  const pictureScale =
+    height < SHORT_WINDOW_HEIGHT ? 0.55 : Math.min(1, width / FULL_PICTURE_WINDOW_WIDTH);
   const otherLanguage = language === 'fr' ? 'en' : 'fr';
 
   return (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { FieldError } from '@/components/FormField';
-import { CalendarPage } from '@/components/illustrations/CalendarPage';
+import { Broom } from '@/components/illustrations/privacy/Broom';
 import { LostKey } from '@/components/illustrations/privacy/LostKey';
 import { FactList } from '@/components/privacy/FactList';
 import { StepHeader } from '@/components/privacy/StepHeader';
@@ -72,7 +72,7 @@ export function AccountResetResult({
       footer={<Button label={t('common.understood')} onPress={onClose} />}
     >
       <StatusView
-        illustration={CalendarPage}
+        illustration={Broom}
         title={t('onboarding.reset.scheduled.title', { date })}
         message={t('onboarding.reset.scheduled.message')}
       />

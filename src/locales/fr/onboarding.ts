@@ -55,7 +55,7 @@ export const onboarding = {
     },
     rights: {
       title: 'Vos droits',
-      text: 'Dans « Moi », vous pouvez corriger votre profil, recevoir une copie de vos données ou tout supprimer, ce qui retire votre accord. Elles sont effacées du téléphone tout de suite, et du serveur sous 30 jours.',
+      text: 'Dans « Moi », vous pouvez corriger votre profil, recevoir une copie de vos données ou tout supprimer, ce qui retire votre accord. Elles sont effacées du téléphone tout de suite, et du serveur sous 30 jours.',
     },
     authority:
       'Dans votre pays, la loi {{law}} protège vos données. Vous pouvez vous plaindre auprès de l’autorité {{authority}}.',
@@ -93,7 +93,7 @@ export const onboarding = {
     text: 'S’il est à un proche, il verra ce que vous notez. Revenez alors en arrière et prenez un autre numéro ou un e-mail.',
   },
   accountPin: {
-    message: 'Ce compte est protégé par un code à 4 chiffres. Ce n’est pas celui du message.',
+    message: 'Ce compte est protégé par un code à 4 chiffres. Ce n’est pas celui du message.',
     unknown: 'Je n’ai pas ce code',
   },
   reset: {
@@ -102,7 +102,7 @@ export const onboarding = {
     message: 'Code oublié, ou numéro qui était à quelqu’un d’autre ? Vous pouvez repartir de zéro.',
     facts: {
       loss: {
-        title: 'Tout sera perdu dans 30 jours',
+        title: 'Tout sera perdu dans 30 jours',
         text: 'Le compte et son contenu seront supprimés. Vous pourrez alors en créer un nouveau.',
       },
       cancellation: {
@@ -114,7 +114,7 @@ export const onboarding = {
         text: 'Continuez sans compte, ou avec un autre numéro ou un e-mail.',
       },
     },
-    confirm: 'Supprimer dans 30 jours',
+    confirm: 'Supprimer dans 30 jours',
     scheduled: {
       title: 'Revenez après le {{date}}',
       message: 'L’ancien compte sera supprimé ce jour-là, et vous pourrez créer le vôtre.',

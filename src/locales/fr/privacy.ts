@@ -4,7 +4,7 @@ export const privacy = {
     enter: 'Entrez votre code secret',
     reason: 'Pour vérifier que c’est bien vous.',
     choose: {
-      title: 'Choisissez 4 chiffres',
+      title: 'Choisissez 4 chiffres',
       message: 'Évitez votre année de naissance et le code du téléphone.',
     },
     repeat: { title: 'Encore une fois', message: 'Tapez le même code pour confirmer.' },
@@ -19,7 +19,7 @@ export const privacy = {
   },
   offer: {
     title: 'Ce téléphone est partagé ?',
-    message: 'Un code à 4 chiffres garde vos données rien que pour vous.',
+    message: 'Un code à 4 chiffres garde vos données rien que pour vous.',
     facts: {
       lock: {
         title: 'Karité se ferme à clé',
@@ -60,7 +60,7 @@ export const privacy = {
     },
     member: {
       message: 'Pour repartir de zéro, reconnectez-vous, puis choisissez « Je n’ai pas ce code ».',
-      loss: 'Le compte et tout son contenu seront supprimés 30 jours après. D’ici là, le bon code vous rend tout.',
+      loss: 'Le compte et tout son contenu seront supprimés 30 jours après. D’ici là, le bon code vous rend tout.',
       action: 'Fermer la session',
       warning:
         'Rien n’est encore effacé. Pour revenir, il faudra du réseau, un code par SMS ou e-mail, et le code secret.',
@@ -79,7 +79,7 @@ export const privacy = {
     },
     sent: {
       title: 'Le compte est supprimé',
-      text: 'Vos données sont effacées ici. Notre serveur efface le reste sous 30 jours.',
+      text: 'Vos données sont effacées ici. Notre serveur efface le reste sous 30 jours.',
     },
     refused: {
       title: 'Le compte n’est pas supprimé',

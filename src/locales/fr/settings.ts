@@ -126,7 +126,7 @@ export const settings = {
         text: 'Ils sont annulés, et votre compte se ferme sur tous vos appareils.',
       },
       server: {
-        title: 'Notre serveur, sous 30 jours',
+        title: 'Notre serveur, sous 30 jours',
         text: 'Tout y est effacé. Votre numéro ou votre e-mail redevient libre.',
       },
     },

@@ -7,7 +7,7 @@ import { revokeSessionsOfDeletedUser } from '../auth/sessions.ts';
 import { cancelBookingsOfUser } from '../booking/cancelBookings.ts';
 import { revokeCard } from '../card/shares.ts';
 
-/** Lets the other party see a cancelled booking, and leaves 23 of the 30 days for backups to expire. */
+/** Lets the other party see a cancelled booking, and leaves the rest of the 30 days for backups to expire. */
 export const PURGE_DELAY_MS = 7 * DAY_MS;
 
 /** Closes the account and frees its identifier. `purgeDeletedUsers` removes its rows later. */

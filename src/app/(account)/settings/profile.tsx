@@ -52,22 +52,18 @@ export default function ProfileScreen(): ReactElement {
           </FormField>
         )}
       </Card>
-      <Card>
-        <CountryField
-          label={t('settings.profile.country')}
-          hint={t('settings.profile.countryHint')}
-          value={country}
-          onChange={(value) => setPatch({ ...patch, country: value })}
-        />
-      </Card>
+      <CountryField
+        label={t('settings.profile.country')}
+        hint={t('settings.profile.countryHint')}
+        value={country}
+        onChange={(value) => setPatch({ ...patch, country: value })}
+      />
       {role === 'member' && (
-        <Card>
-          <AgeBandField
-            label={t('settings.profile.ageBand')}
-            value={ageBand}
-            onChange={(value) => setPatch({ ...patch, ageBand: value })}
-          />
-        </Card>
+        <AgeBandField
+          label={t('settings.profile.ageBand')}
+          value={ageBand}
+          onChange={(value) => setPatch({ ...patch, ageBand: value })}
+        />
       )}
       <DiscardGuard hasChanges={hasChanges} isFinished={isSaved} />
     </Screen>
