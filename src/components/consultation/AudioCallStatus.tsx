@@ -33,7 +33,7 @@ export function AudioCallStatus({ state, peerName }: CallPanelProps): ReactEleme
   const { t } = useTranslation();
   const detail = findDetail(state);
   return (
-    <View aria-live="polite" style={styles.status}>
+    <View collapsable={false} aria-live="polite" style={styles.status}>
       <ListRow
         leading={<IconCircle name={state.isConnected ? 'phone-call' : 'phone-outgoing'} />}
         title={t(`consultation.call.status.${getCallPhase(state)}`)}

@@ -39,7 +39,7 @@ export function CallNoticeRow({
   const cause = t(`${isCausedByPeer ? 'peer' : 'local'}.${reason}`, { name });
 
   return (
-    <View aria-live="polite">
+    <View collapsable={false} aria-live="polite">
       <Tag
         isCentered
         accent={reason === 'hang_up' ? 'primary' : 'warning'}

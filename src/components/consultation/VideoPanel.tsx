@@ -28,7 +28,7 @@ export function VideoPanel({ state, peerName }: CallPanelProps): ReactElement {
       {isConnected && remoteStream && peer?.isCameraEnabled ? (
         <CallVideoView stream={remoteStream} />
       ) : (
-        <View aria-live="polite" style={styles.placeholder}>
+        <View collapsable={false} aria-live="polite" style={styles.placeholder}>
           <Icon name={isConnected ? 'video-off' : 'phone-outgoing'} size={32} color="primary" />
           <AppText variant="label" color="primary" isCentered>
             {t(`consultation.call.status.${placeholder}`, { name: peerName })}
