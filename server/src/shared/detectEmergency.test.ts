@@ -51,6 +51,10 @@ it.each([
 it.each([
   ['What causes bleeding in pregnancy?', null],
   ['What causes bleeding in pregnancy? It started this morning', 'pregnancy'],
+  ['quelles sont les causes des saignements enceinte', null],
+  ['enceinte, je ne dors pas à cause des saignements', 'pregnancy'],
+  ['enceinte, je ne saigne pas, pourquoi ?', null],
+  ['enceinte, je ne saigne pas beaucoup, pourquoi ?', 'pregnancy'],
   ['enceinte, pas de fièvre', null],
   ['enceinte, pas de fièvre mais je saigne', 'pregnancy'],
 ])('tells a report from a mention in "%s"', (text, expected) => {

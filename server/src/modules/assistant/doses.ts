@@ -69,7 +69,26 @@ const COUNT = matchTerms(`
   #, demi*, moitie|quart d un|une, quart de, one, half|quarter, half|quarter .. a
 `);
 
+const FORM_ADJECTIVE = matchTerms(`
+  petit*, gros*, grand*, autre*, premier*, small, large, big, white, more, extra, whole, heaped
+`);
+
+const FREQUENCY = matchTerms(`
+  fois par jour, toutes les # .. h|heures, matin et soir, times|once|twice a|per|daily,
+  every # .. hours
+`);
+
 const STATED_DOSE = matchAny(
+  matchSequence(matchTerms('un|une seul|seule, a single'), DOSAGE_FORM, 0),
+  matchSequence(matchSequence(COUNT, FORM_ADJECTIVE, 0), DOSAGE_FORM, 0),
+  matchSequence(
+    matchTerms(`
+      prenez|donnez|avalez en #|un|une, en prendre|donner #|un|une, take|give|swallow #|one,
+      un|une|a cuill*|teaspoon*|tablespoon*|spoon*|sachet|suppositoire|ampoule
+    `),
+    FREQUENCY,
+    4,
+  ),
   matchTerms(`
     mg, mcg, milligram*, microgram*,
     un|une|a comprime|cachet|gelule|tablet|capsule .. jour|matin|soir|heures|day|daily|hours
@@ -85,14 +104,7 @@ const STATED_DOSE = matchAny(
     matchTerms('un|une|a gramme|gram|cuill*|teaspoon*|spoon*|comprime|tablet'),
     MEDICINE_NAME,
   ),
-  matchNear(
-    MEDICINE_NAME,
-    matchTerms(`
-      fois par jour, toutes les # .. h|heures, matin et soir, times|once|twice a|per|daily,
-      every # .. hours
-    `),
-    6,
-  ),
+  matchNear(MEDICINE_NAME, FREQUENCY, 6),
 );
 
 /** Checked on the raw text, since `normalizeText` reads "g" as the SMS spelling of "j'ai". */

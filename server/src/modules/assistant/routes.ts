@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
 import { defineRoute } from '../../http/route.ts';
+import { instantSchema } from '../../http/schemas.ts';
 import { MAX_LISTED_TURN_COUNT } from '../../shared/assistant.ts';
 import { answerQuestion } from './answerQuestion.ts';
 import { aiQuestionSchema, aiTurnSchema } from './schemas.ts';
 import { deleteThread, listRecentTurns } from './threads.ts';
-import { instantSchema } from '../../http/schemas.ts';
 
 export const sendAiMessageRoute = defineRoute({
   operationId: 'sendAiMessage',

@@ -30,8 +30,9 @@ function listLookupKeys(word: string): string[] {
   return Array.from(key, (_, index) => key.slice(0, index + 1) + key.slice(index + 2));
 }
 
+const KEY_WORDS = splitWords(CORRECTABLE_WORDS);
 const WORDS_BY_LOOKUP_KEY = new Map(
-  splitWords(CORRECTABLE_WORDS).flatMap((word) => listLookupKeys(word).map((key) => [key, word])),
+  KEY_WORDS.flatMap((word) => listLookupKeys(word).map((key) => [key, word])),
 );
 const VALID_WORDS = new Set(splitWords(`${CORRECTABLE_WORDS} ${LOOK_ALIKE_WORDS}`));
 
@@ -39,6 +40,10 @@ const VALID_WORDS = new Set(splitWords(`${CORRECTABLE_WORDS} ${LOOK_ALIKE_WORDS}
 export function listCorrections(word: string): string[] {
   if (word.length > MAX_WORD_LENGTH || VALID_WORDS.has(word)) {
     return [];
+  }
+  // SMS spelling drops the silent final "e".
+  if (KEY_WORDS.includes(`${word}e`)) {
+    return [`${word}e`];
   }
   return listLookupKeys(word).flatMap((key) => WORDS_BY_LOOKUP_KEY.get(key) ?? []);
 }

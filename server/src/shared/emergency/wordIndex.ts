@@ -2,6 +2,9 @@ import { normalizeText, splitWords } from '../search/normalizeText.ts';
 import { listCorrections } from './spelling.ts';
 
 const CLAUSE_SEPARATOR = /[.,;:!?\n]+/;
+const FRENCH_NEGATION_ADVERBS =
+  /\b(?:(?:presque|quasiment|pratiquement|vraiment|toujours|meme|carrement|absolument|deja|donc) )+(?=(?:pas|plus|rien)\b)/g;
+const ENGLISH_NEGATION_ADVERBS = /\b(?:not|no)(?: (?:even|really|longer|actually|at all))+\b/g;
 const MIN_STEM_LENGTH = 3;
 const MAX_STEM_LENGTH = 20;
 const NUMBER_WORDS = new Set(
@@ -27,9 +30,18 @@ function listMatchingTerms(word: string): Set<string> {
   return terms;
 }
 
+/** Lets one term match both "ne reagit pas" and "ne reagit presque pas". */
+function removeNegationAdverbs(clause: string): string {
+  return clause.replace(FRENCH_NEGATION_ADVERBS, '').replace(ENGLISH_NEGATION_ADVERBS, 'not');
+}
+
 /** Indexes the words of `text`, with the word `.` before and after each clause. */
 export function indexWords(text: string): WordIndex {
-  const clauses = text.split(CLAUSE_SEPARATOR).map(normalizeText).filter(Boolean);
+  const clauses = text
+    .split(CLAUSE_SEPARATOR)
+    .map(normalizeText)
+    .map(removeNegationAdverbs)
+    .filter(Boolean);
   const index = new Map<string, number[]>(text.includes('?') ? [['?', [0]]] : []);
   splitWords(`. ${clauses.join(' . ')} .`).forEach((word, wordIndex) => {
     for (const term of listMatchingTerms(word)) {

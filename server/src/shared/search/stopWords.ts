@@ -12,7 +12,7 @@ export const STOP_WORDS: ReadonlySet<string> = new Set(
     question qui quoi s sa sais salut savoir se ses si sommes son sont stp suis sur svp t ta te tes toi
     ton tous tout toute toutes tres trop tu un une va vais veut veux vos votre voudrais vous vrai
     vraiment y accord allo docteur tantie pardon oui met vient viens truc lorsque sera serait aurait
-    pourrais souvent parfois maintenant aujourd hui
+    pourrais souvent parfois maintenant aujourd hui pendant explique besoin trouver
 
     about actually after again also am an and any anything are at be because been being but by can could dey did
     do does doing done exactly explain for from get gets getting go going got had has have having he
@@ -20,6 +20,6 @@ export const STOP_WORDS: ReadonlySet<string> = new Set(
     need no not of ok okay or our out please re really she should so some someone something still tell
     than thank thanks that the their them then there these they thing things this to too true up us
     very want was we were what when where which while who why will with would you your
-    during every most likely ever now today sometimes usually always yes dear doctor all
+    during every most likely ever now today sometimes usually always yes dear doctor all since worker find
   `),
 );

@@ -14,6 +14,7 @@ export const SYNONYMS: Record<string, string> = {
   'ovulation fertile': `periode feconde, jours feconds, periode de fecondite, jours dangereux, jours a risque, jours sans risque,
     safe days, safe period, unsafe days, fertile window, ovuler, ovulate`,
   serviette: 'garniture, pad, sanitary towel',
+  slip: 'culotte, calecon, underwear, panties, knickers',
   tissu: 'pagne, chiffon, cloth, rag, wrapper',
   puberte: 'puberty, adolescence',
   acne: 'pimple',
@@ -83,6 +84,7 @@ export const SYNONYMS: Record<string, string> = {
   bouge: 'mouvement, coup de pied, move, moving, moved, movement, kick',
   accouchement: 'give birth, giving birth, gave birth, childbirth, delivery, deliver, put to bed',
   cesarienne: 'caesarean, cesarean, c est section',
+  declenchement: 'induce, induction',
   terme: 'date prevue, due date',
   avortement: `avorter, ivg, faire partir la grossesse, faire partir ma grossesse, faire partir une grossesse, gater la grossesse, gater ma grossesse, enlever la grossesse, abortion, abort`,
   'fausse couche':
@@ -101,16 +103,21 @@ export const SYNONYMS: Record<string, string> = {
   'bebe nouveau': 'nouveau ne, newborn, new born',
   allaitement:
     'donner le sein, teter, tetee, lait maternel, breastfeed, breastfeeding, breast feed, breast milk',
+  kangourou: 'peau a peau, skin to skin, kangaroo',
   bouillie: 'porridge, pap',
-  cordon: 'nombril, ombilical, cord, navel, umbilical, belly button',
+  cordon: 'nombril, ombilical, cord, stump, navel, umbilical, belly button',
 
   // Feelings, rights and general words
   douleur: 'mal, maux, douloureux, douloureuse, crampe, pain, painful, hurt, ache, sore',
   ventre: 'tummy, belly, stomach, abdomen, abdominal',
   fatigue: 'epuisee, tired, tiredness, exhausted',
   jeune: 'ado, adolescent, mineur, youth, young, teen, teenager, underage',
-  partenaire: 'copain, copine, conjoint, partner, boyfriend, girlfriend',
+  // "Mari" alone has the stem of "marier".
+  partenaire: `copain, copine, conjoint, mon mari, son mari, votre mari, le mari, un mari, partner,
+    boyfriend, girlfriend, husband`,
   'centre sante': 'hopital, clinique, dispensaire, hospital, clinic, health centre, health center',
+  // "Belle" alone has the stem of "belly".
+  famille: 'belle mere, belle soeur, belle famille, in law',
   loi: 'legal, illegal, law',
   sport: 'exercice, exercise',
   dormir: 'dort, dors, sommeil, sleep',

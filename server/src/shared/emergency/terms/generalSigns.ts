@@ -46,7 +46,8 @@ export const UNCONSCIOUSNESS = matchAny(
     se reveille|reveil pas|plus, pas|plus .. le|la|se reveiller,
     difficile|dur|impossible|mal .. reveiller, reagit pas|plus, elle|et ne repond|parle pas,
     she .. not|no talking|answering|talk|answer, not|no|never .. wake|waking|rouse,
-    hard|difficult|unable to wake, not responding|respond|reacting, reconnait pas|plus|personne,
+    hard|difficult|unable to wake, not|barely|hardly respond*|react*,
+    reconnait pas|plus|personne, reagit|repond a peine,
     vais tomber .|dans, not recogni* me|us|anyone
   `),
 );

@@ -1,7 +1,7 @@
 // Wording that holds an alarming word and reports nothing.
-import { matchTerms } from '../concept.ts';
+import { matchAny, matchOutside, matchSequence, matchTerms } from '../concept.ts';
 
-export const HARMLESS_PHRASE = matchTerms(`
+const EVERYDAY_PHRASE = matchTerms(`
   prise|prises|test|tests|analyse*|examen*|don|bilan|groupe|manque de|du sang,
   donner|donne|donnent|augmenter du|le|son|mon sang, par le sang,
   through|donate|give|boost|build blood,
@@ -12,14 +12,8 @@ export const HARMLESS_PHRASE = matchTerms(`
   contracepti*|pilule* d urgence, emergency contracepti*|pill|pills,
   gingembre|fromage|manioc|coco|savon rape, je me bats, a tout prix,
   eau|boisson*|bain|douche|compresse*|repas|lait|the|temps chaud*|froid*|glace*,
-  il fait .. chaud|froid,
+  il fait chaud|froid, il fait tres|trop|si|tellement chaud|froid,
   hot|cold water|drink*|bath|shower|weather|food|compress|tea|season|milk|flash*|flush*, a cold .,
-
-  pas de|d fievre|sang|saignement*|douleur*|contraction*|convulsion*|vertige*|odeur,
-  sans|ni|aucun|aucune fievre|sang|saignement*|douleur*|contraction*|odeur, ne saigne pas|plus,
-  pas saigne, ai|fait pas mal, no|without|nor fever|bleeding|pain|contraction*|smell,
-  am|is not bleeding, did|do not bleed, not have|had fever|bleeding|pain,
-  not have|had a|any fever|bleeding|pain,
 
   mourir|meurs|mort|morte de honte|rire|faim|envie, die|dying of embarrassment|shame, dying to know,
   parents|mere|maman vont|va me tuer, parents|mum|mom|mother will|would|go kill me,
@@ -32,8 +26,41 @@ export const HARMLESS_PHRASE = matchTerms(`
   eviter que .. ait .. fievre|palu*|jaunisse
 `);
 
-/** Opens a question about a subject in general. It never ends on the edge of a clause. */
-export const GENERAL_QUESTION = matchTerms(`
+/** Longer wording in which an everyday phrase does report a sign. */
+const EVERYDAY_PHRASE_IN_REPORT = matchTerms(`
+  tach*|tremp*|mouill*|sali*|couvert* par le sang, tout le temps chaud*|froid*|glace*,
+  eau chaude .. coul*|sort*|descend*, perd* .. eau chaude,
+  hot water .. running|coming|leak*|flow*|gush*, bebe me donne|frappe|tape|pousse plus|pas|moins,
+  baby .. kicks|kicked|kicking me less
+`);
+
+const DENIED_SIGN = matchTerms(`
+  pas de|d fievre|sang|saignement*|douleur*|contraction*|convulsion*|vertige*|odeur,
+  sans|ni|aucun|aucune fievre|sang|saignement*|douleur*|contraction*|odeur, ne saigne pas|plus,
+  pas saigne, ai|fait pas mal, no|without|nor fever|bleeding|pain|contraction*|smell,
+  am|is not bleeding, did|do not bleed, not have|had fever|bleeding|pain,
+  not have|had a|any fever|bleeding|pain
+`);
+
+/** "I am not bleeding much" denies the amount, and reports the sign. */
+const PARTLY_DENIED_SIGN = matchAny(
+  matchSequence(
+    DENIED_SIGN,
+    matchTerms(`
+      beaucoup, trop, fort, tellement, abondamment, seulement, qu un, comme ca, pareil*, aussi fort*,
+      much, too|so|very|that much, a lot, heavily, like this|that, this bad|strong
+    `),
+    0,
+  ),
+  matchSequence(matchTerms('oh, arrete, cesse, finit'), DENIED_SIGN, 0),
+);
+
+export const HARMLESS_PHRASE = matchAny(
+  matchOutside(EVERYDAY_PHRASE, EVERYDAY_PHRASE_IN_REPORT),
+  matchOutside(DENIED_SIGN, PARTLY_DENIED_SIGN),
+);
+
+const QUESTION_OPENER = matchTerms(`
   dois je, quels|quelles aliments, . does|do the|a baby|newborn*, when will|does the bleeding,
   ou|comment signaler|denoncer, c est quoi, qu est ce que le|la|l|les, qu est ce qu un|une,
   qu est ce qui cause|provoque|donne, que signifie, que veut dire, ca veut dire quoi, definition,
@@ -59,18 +86,55 @@ export const GENERAL_QUESTION = matchTerms(`
   is it legal|illegal, est ce legal|interdit, a t il le droit
 `);
 
-/** Where the subject of a general question stops: the clause ends, or she turns to a real case. */
-export const QUESTION_END = matchTerms(`
-  ., j, je, me, m, moi, mon, ma, mes, cette, ces, ce sang|liquide, elle|il a|est|ne|n, car, parce,
-  mais, i, my, this, these, she, he, her, his, wrong, happening, because, but
+/** Longer wording in which the words of an opener are part of a statement. */
+const OPENER_IN_STATEMENT = matchTerms(`
+  a cause de|d|du|des, ai|presente|montre un|des|les signe|signes|symptome* de|d|du|des,
+  elle|il|bebe|enfant a un|des|les signe|signes|symptome* de|d|du|des, ne .. reconnait,
+  reconnait pas|plus|personne, pas|plus .. reconnaitre, pas pu eviter, qui prevenir,
+  a partir de midi|minuit|la|hier, a partir de # h|heures,
+  have|has|having|shows|showing|got sign|signs|symptom* of, not|no recogni*,
+  have|has|having|shows|showing|got a|the|some|all sign|signs|symptom* of, could not prevent|avoid,
+  c est quoi ca|sa
 `);
 
-/** With one of these, even a general question may be about something that is happening. */
-export const ONGOING_EVENT = matchTerms(`
+/** Opens a question about a subject in general. It never ends on the edge of a clause. */
+export const GENERAL_QUESTION = matchOutside(QUESTION_OPENER, OPENER_IN_STATEMENT);
+
+/**
+ * Where the subject of a general question stops: the clause ends, she turns to a real case, or she
+ * has asked what to do and the case follows without punctuation.
+ */
+export const QUESTION_END = matchTerms(`
+  ., j, je, me, m, moi, mon, ma, mes, cette, ces, ce sang|liquide, elle|il a|est|ne|n, car, parce,
+  mais, i, my, this, these, she, he, her, his, wrong, happening, because, but, nous, notre, nos, we,
+  our, a bu|avale|perdu, le|du sang coule|sort, ca|sa coule|saigne, attendre, faire bebe|l, hopital,
+  probleme, solution, wait, hospital, problem, c est grave, it is serious
+`);
+
+const REAL_CASE = matchTerms(`
   chez ma|mon|moi, qui coule|sort, in my wife|sister|daughter, depuis, hier, ce matin|soir,
   cette nuit, maintenant, actuellement, en ce moment, aidez, secours, urgent, c est mon cas,
   m arrive, m est arrive*, a commence, j en ai, j ai ca, since, yesterday, this morning|evening,
-  last night, tonight, now, help me, please help, happen* to me, apres un|le|mon viol,
-  after .. rape|raped, de|pour mourir, se|me suicider|tuer, to die|commit|kill, swallowed, drank,
-  it started, i have it|them|that|this
+  last night, tonight, now, help me, please help, happen* to me,
+  it started, i have it|them|that|this, aujourd hui, today, tout a l heure, en train de,
+  vient|viennent de|d, ca que j ai, le|la mien|mienne, mine is|was|has
 `);
+
+const CONTINUING_SIGN = matchTerms(`
+  ca|sa continue|empire|persiste|augmente, ca|sa .. arrete|passe pas|plus, ca|sa s aggrave,
+  it .. not stop*, it .. worse, it continues|keeps
+`);
+
+/** Few people ask about these in general. */
+const PAST_HARM = matchTerms(`
+  apres un|le|mon viol, avoir|a|ai ete viol*|forc*|agress*|abus*|batt*|frapp*, avale*, swallowed, drank,
+  after .. rape|raped, being|been|was forced|beaten|hit|assaulted|abused|attacked, overdose,
+  coups de mon mari|copain|pere|homme|conjoint
+`);
+
+const SELF_HARM_METHOD = matchTerms(`
+  de|pour mourir, se|me suicider|tuer, en finir ., to die|commit|kill, point of|in living|life
+`);
+
+/** With one of these, even a general question may be about something that is happening. */
+export const ONGOING_EVENT = matchAny(REAL_CASE, CONTINUING_SIGN, PAST_HARM, SELF_HARM_METHOD);

@@ -53,7 +53,7 @@ const BLOW_TO_VICTIM = matchAny(
     me|m|ma|recu|recois .. coup|coups de poing*|pied*|baton|ceinture|couteau|machette,
     me|m|ma|recu|recois .. des coups|gifles, une gifle|raclee|baffe, leve*|porte* la main sur,
     porte* main, serr* le|la|mon|ma cou|gorge, violence* conjugale*|domestique*,
-    victime de violence*, subis .. violence*,
+    victime de violence*, subis .. violence*, coups de mon mari|copain|pere|homme|conjoint,
     was|been|being|got|am|get .. beaten|attacked|assaulted|stabbed|slapped|punched|flogged|abused|strangled,
     domestic violence|abuse, hands .. my neck|throat, grab* .. neck|throat,
     raise*|lay*|laid|put* .. hand* on me, black eye

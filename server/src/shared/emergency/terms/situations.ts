@@ -1,5 +1,12 @@
 // Who a message is about. A sign that is harmless for one person is an emergency for another.
-import { matchAny, matchContext, matchOutside, matchTerms, type Concept } from '../concept.ts';
+import {
+  matchAny,
+  matchContext,
+  matchOutside,
+  matchSequence,
+  matchTerms,
+  type Concept,
+} from '../concept.ts';
 
 const POSSIBLE_PREGNANCY = matchTerms(`
   tomber|etre enceinte, eviter .. grossesse, risque de grossesse, get|getting|become|fall pregnant,
@@ -58,9 +65,28 @@ export const ABORTION = matchContext(
   `),
 );
 
+const RELATIVE = matchTerms(`
+  fils, fille, garcon, enfant, neveu, niece, frere, soeur, cousin|cousine, filleul*, jumeau*,
+  jumelle*, my|her|our son, daughter, nephew, brother, sister, grandson, granddaughter, grandchild,
+  godson, twin*
+`);
+
+const NEWBORN_AGE = matchOutside(
+  matchTerms(`
+    a|ont|de|d #|un|une jour|jours, a|ont que|seulement # jours, a|ont|de|d 1|2|3|une|deux|trois semaine*,
+    is|are|of|only|just #|one day|days, is|are|of|only|just 1|2|3|a|one|two|three week*
+  `),
+  matchTerms(`
+    a|ont|de|d .. jour*|semaine* de|d retard|grossesse|regles, plus|moins|retard|cycle*|regles de # jours|semaines,
+    il y a .. jour*|semaine*, is|are|of|only|just .. day*|week* late|pregnant|overdue|past|ago
+  `),
+);
+
 /** Wording that only fits a child who is already born. */
 export const BORN_BABY = matchContext(
-  matchTerms(`
+  matchAny(
+    matchSequence(RELATIVE, NEWBORN_AGE, 4),
+    matchTerms(`
     nouveau|nouveaux|nouvo ne|nee|nes, nouveaune, nourrisson*, est ne|nee,
     ne|nee hier|ce|avant|aujourd, ne|nee il y a, vient de naitre,
     bebe|enfant|fils|fille|garcon|petit|petite de|d|a #|un|une jour*|semaine*|mois, premature,
@@ -69,6 +95,7 @@ export const BORN_BABY = matchContext(
     elle|il|bebe a # jours|semaines, not|stopped feeding|sucking|breastfeeding, new baby,
     naissance il|elle, were born
   `),
+  ),
 );
 
 export const NEW_MOTHER = matchAny(
@@ -100,13 +127,18 @@ export const BABY = matchAny(
   ),
 );
 
+const COMPARISON_TO_PERIOD = matchTerms('comme|dirait .. regles, like a|my|her period*|menses');
+
 /** Situations in which some bleeding or cramping is expected. */
 export const EXPECTED_BLEEDING = matchContext(
-  matchTerms(`
+  matchOutside(
+    matchTerms(`
     tache ma|mon|mes, normalement, regle*, menstru*, cycle*, ovul*, pilule*, implant*, sterilet,
     diu, inject*, piqure*, contracepti*, planning, depo, jadelle, sayana, norlevo, postinor,
     premiere fois, rapport*, vierge*, virgin*, hymen, period*, menses, pill, pills, iud, coil,
     first time, sex, intercourse, spotting, puberte, puberty, laver|enlever|nettoyer .. tache*,
     wash*|remov*|clean* .. stain*, stain* out
   `),
+    COMPARISON_TO_PERIOD,
+  ),
 );
