@@ -15,7 +15,7 @@ export interface FormFieldProps {
 
 export function FieldError({ message }: { message: string }): ReactElement {
   return (
-    <View role="alert" aria-live="polite" style={useFieldStyles().error}>
+    <View collapsable={false} role="alert" aria-live="polite" style={useFieldStyles().error}>
       <Icon name="alert-circle" size={16} color="danger" />
       <AppText variant="secondary" color="danger">
         {message}

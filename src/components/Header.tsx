@@ -22,13 +22,7 @@ export function Header({ title, overline, leading, actions }: HeaderProps): Reac
       {leading}
       <View style={styles.titles}>
         {overline ? <AppText variant="secondary">{overline}</AppText> : null}
-        <AppText
-          variant="title"
-          role="heading"
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.3}
-          style={styles.title}
-        >
+        <AppText variant="title" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.3}>
           {title}
         </AppText>
       </View>
@@ -61,6 +55,4 @@ const styles = StyleSheet.create({
     gap: 10,
   },
   titles: { flex: 1 },
-  // `numberOfLines` clips at the line box, which the font's descenders exceed.
-  title: { paddingBottom: SPACING.xs, marginBottom: -SPACING.xs },
 });

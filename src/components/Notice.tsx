@@ -16,7 +16,7 @@ interface NoticeProps {
   children?: ReactNode;
 }
 
-/** A tinted message. Screen readers announce one with the `danger` accent as soon as it appears. */
+/** A tinted message. With the `danger` accent, it is a live region for screen readers. */
 export function Notice({
   text,
   title,
@@ -28,6 +28,7 @@ export function Notice({
   const isAlert = accent === 'danger';
   return (
     <View
+      collapsable={false}
       role={isAlert ? 'alert' : undefined}
       aria-live={isAlert ? 'polite' : undefined}
       style={[styles.notice, { backgroundColor: colors[`${accent}Container`] }]}

@@ -21,7 +21,7 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   return (
-    <View role="tablist" style={styles.track}>
+    <View collapsable={false} role="tablist" style={styles.track}>
       {choices.map((choice) => {
         const isSelected = choice.value === value;
         return (

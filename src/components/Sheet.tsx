@@ -4,7 +4,8 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { NavigationContext } from 'expo-router/react-navigation';
+import { use, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -36,6 +37,7 @@ function Background(): ReactElement {
 }
 
 interface SheetProps {
+  /** Must unmount the sheet. */
   onDismiss(): void;
   children: ReactNode;
 }
@@ -45,8 +47,24 @@ export function Sheet({ onDismiss, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheetModal>(null);
-  useEffect(() => sheet.current?.present(), []);
-  useHardwareBack(true, () => sheet.current?.dismiss());
+  const navigation = use(NavigationContext);
+
+  useEffect(() => {
+    const modal = sheet.current;
+    modal?.present();
+    // The library leaves a sheet on screen if it is unmounted before its opening animation starts.
+    return () => modal?.dismiss();
+  }, []);
+  // The sheet is drawn above the navigator, so it would cover the next screen too.
+  useEffect(() => navigation?.addListener('blur', () => onDismiss()), [navigation, onDismiss]);
+  useHardwareBack(true, onDismiss);
+
+  /** The library also reports the end of the closing animation that follows an unmount. */
+  function handleDismiss(): void {
+    if (sheet.current) {
+      onDismiss();
+    }
+  }
 
   return (
     <BottomSheetModal
@@ -58,7 +76,7 @@ export function Sheet({ onDismiss, children }: SheetProps): ReactElement {
       backdropComponent={Backdrop}
       handleComponent={Handle}
       backgroundComponent={Background}
-      onDismiss={onDismiss}
+      onDismiss={handleDismiss}
     >
       <BottomSheetScrollView>
         <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.xl }]}>

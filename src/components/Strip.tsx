@@ -18,7 +18,7 @@ interface StripProps {
 export function Strip({ icon, text, action }: StripProps): ReactElement {
   const styles = useStyles();
   return (
-    <View role="status" aria-live="polite" style={styles.strip}>
+    <View collapsable={false} role="status" aria-live="polite" style={styles.strip}>
       <Icon name={icon} size={18} color="warning" />
       <AppText variant="secondary" color="warning" style={styles.text}>
         {text}

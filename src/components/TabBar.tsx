@@ -24,7 +24,11 @@ interface TabBarProps extends BottomTabBarProps {
 export function TabBar({ tabs, state, navigation, insets }: TabBarProps): ReactElement {
   const styles = useStyles();
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom + SPACING.sm }]}>
+    <View
+      collapsable={false}
+      role="tablist"
+      style={[styles.bar, { paddingBottom: insets.bottom + SPACING.sm }]}
+    >
       {tabs.map(({ name, label, icon, badgeCount = 0 }) => {
         const isSelected = state.routes[state.index]?.name === name;
         const color = isSelected ? 'primary' : 'textSecondary';
@@ -89,7 +93,7 @@ const useStyles = createStylesHook((colors) => ({
     position: 'absolute',
     top: -SPACING.xs,
     right: 0,
-    minWidth: 19,
+    minWidth: 21,
     paddingHorizontal: SPACING.xs,
     borderRadius: RADIUS.pill,
     overflow: 'hidden',

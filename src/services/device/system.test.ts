@@ -1,5 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
-import { AppState, Linking } from 'react-native';
+import * as Haptics from 'expo-haptics';
+import { AppState, Linking, Platform } from 'react-native';
 
 import { createNetworkService, createSystemService, lifecycleService } from './system';
 
@@ -7,6 +8,10 @@ jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock('react-native-snackbar', () => ({ Snackbar: {} }));
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  performAndroidHapticsAsync: jest.fn(),
+}));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'fr' }] }));
 
 it("turns off NetInfo's probe of a third-party host", () => {
@@ -39,4 +44,12 @@ it('dials a number without its spaces', async () => {
   await createSystemService().openDialer('80 00 12 87');
 
   expect(Linking.openURL).toHaveBeenCalledWith('tel:80001287');
+});
+
+it("uses the system's touch feedback on Android", () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+
+  createSystemService().playHapticTap();
+
+  expect(Haptics.performAndroidHapticsAsync).toHaveBeenCalledWith('virtual-key');
 });

@@ -3,16 +3,10 @@ import Constants from 'expo-constants';
 import * as Haptics from 'expo-haptics';
 import { getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
-import { AppState, Linking } from 'react-native';
-import { Snackbar } from 'react-native-snackbar';
-
-import { DARK_COLORS, LIGHT_COLORS } from '@/constants/theme';
+import { AppState, Linking, Platform } from 'react-native';
 
 import type { LifecycleService, NetworkService, SystemService } from '../Services';
-
-const SNACKBAR_DURATION_MS = 5000;
-/** Clears the tab bar. */
-const SNACKBAR_MARGIN_DP = 80;
+import { createSnackbarService } from './snackbar';
 
 export function createNetworkService(): NetworkService {
   // The default reachability probe polls a third-party host.
@@ -39,29 +33,21 @@ export const lifecycleService: LifecycleService = {
   },
 };
 
+/** On Android, `selectionAsync` drives the vibrator for 50 ms, bypassing the view's touch feedback. */
+function playHapticTap(): Promise<void> {
+  return Platform.OS === 'android'
+    ? Haptics.performAndroidHapticsAsync(Haptics.AndroidHaptics.Virtual_Key)
+    : Haptics.selectionAsync();
+}
+
 export function createSystemService(): SystemService {
   void SplashScreen.preventAutoHideAsync();
   return {
     appVersion: Constants.expoConfig?.version ?? '',
     languageCode: getLocales()[0].languageCode,
     hideSplashScreen: () => SplashScreen.hide(),
-    playHapticTap: () => void Haptics.selectionAsync(),
-    showSnackbar({ text, action }) {
-      Snackbar.show({
-        text,
-        numberOfLines: 4,
-        duration: SNACKBAR_DURATION_MS,
-        marginBottom: SNACKBAR_MARGIN_DP,
-        backgroundColor: LIGHT_COLORS.textPrimary,
-        textColor: DARK_COLORS.textPrimary,
-        action: action && {
-          text: action.label,
-          textColor: DARK_COLORS.primary,
-          onPress: action.onPress,
-        },
-      });
-    },
-    dismissSnackbar: () => Snackbar.dismiss(),
+    playHapticTap: () => void playHapticTap(),
+    ...createSnackbarService(),
     openDialer: (phoneNumber) => Linking.openURL(`tel:${phoneNumber.replace(/\s/g, '')}`),
     openSettings: () => Linking.openSettings(),
   };
