@@ -69,7 +69,10 @@ test('card: writing a tag', async ({ device, captureScreen }) => {
   await captureScreen('card-with-tag', device.getText(t('card.tag.writeAgain')));
   await device.setSwitch('nfcTag', 'absent');
   await device.tapControl(t('card.tag.writeAgain'));
-  await device.saveRecord('healthCard', buildHealthCard({ cardCode: 'CDEF3467GHJN', replacedAt: '2027-03-22T09:00:00Z' }));
+  await device.saveRecord(
+    'healthCard',
+    buildHealthCard({ cardCode: 'CDEF3467GHJN', replacedAt: '2027-03-22T09:00:00Z' }),
+  );
   await device.setSwitch('nfcTag', 'writable');
   await captureScreen('card-nfc-outdatedCode', device.getText(t('card.scan.outdatedCode.title')));
   await device.setSwitch('nfc', 'missing');
@@ -97,4 +100,15 @@ test('card: lookup', async ({ device, openDevice, captureScreen }) => {
   await device.tapControl(t('common.retry'));
   await device.getControl(t('common.close')).first().waitFor({ state: 'hidden' });
   await captureScreen('card-lookup-result', device.getText(t('cardLookup.result.title')));
+});
+
+test('card: blood group', async ({ device, captureScreen }) => {
+  const { t } = device;
+  await device.signIn();
+  await device.launchApp('/card');
+  await device.tapControl(t('card.bloodGroup.add'));
+  await device.tapControl('O+', 'radio');
+  await captureScreen('card-blood-group-form', device.getText(t('card.bloodGroup.message')));
+  await device.tapControl(t('common.save'));
+  await captureScreen('card-blood-group', device.getText(t('card.bloodGroup.edit')));
 });

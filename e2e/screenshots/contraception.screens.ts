@@ -10,7 +10,6 @@ test('contraception', async ({ device, captureScreen }) => {
     symptoms: [],
   });
   await device.tapControl(t('common.tabs.me'), 'tab');
-  await captureScreen('me', device.getText(t('home.me.card')));
   await device.tapControl(t('contraception.title'));
   await captureScreen('contraception-empty', device.getText(t('contraception.empty.title')));
   await device.tapControl(t('contraception.choose'));

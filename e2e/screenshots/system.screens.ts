@@ -1,3 +1,5 @@
+import { buildCycleEntry } from '@test/factories';
+
 import { test } from './fixtures';
 
 test('system: offline, wrong clock and unknown link', async ({ device, captureScreen }) => {
@@ -29,4 +31,22 @@ test('system: unreadable data', async ({ device, captureScreen }) => {
   await device.setSwitch('keystore', 'unreadable');
   await device.launchApp();
   await captureScreen('system-unreadable-key', device.getText(t('sync.unreadable.title')));
+});
+
+test('system: rejected record', async ({ device, captureScreen }) => {
+  await device.signIn();
+  await device.saveRecord('cycleEntry', buildCycleEntry('2027-02-01'));
+  await device.saveRecord(
+    'cycleEntry',
+    buildCycleEntry('2027-03-01', { symptoms: ['not an enum value'] }),
+  );
+  await device.launchApp('/cycle/history');
+  await captureScreen('system-rejected-record', device.getText(device.t('sync.rejectedTag')));
+});
+
+test('system: error boundary', async ({ device, captureScreen }) => {
+  await device.continueAsGuest();
+  // No form accepts this date, and date arithmetic throws on it.
+  await device.saveRecord('cycleEntry', { ...buildCycleEntry(), startDate: '2027-02-30' });
+  await captureScreen('system-error-boundary', device.getText(device.t('common.crash.title')));
 });

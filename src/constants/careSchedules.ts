@@ -14,7 +14,7 @@ export type ContactName =
   | `vaccinationWeek${6 | 10 | 14}`
   | `vaccinationMonth${2 | 3 | 4 | 9 | 15}`;
 
-export interface ContactDefinition {
+interface ContactDefinition {
   name: ContactName;
   target: ScheduleOffset;
   /** The contact is due from the start of the schedule, and `target` is its deadline. */

@@ -1,10 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import type { Entity, RecordType } from '@/lib/sync/records';
 import { useAccount } from '@/providers/AccountProvider';
-import { useServices } from '@/providers/RuntimeProvider';
 
-import { useShowError } from './useAction';
+import { useUndoOffer } from './useUndoOffer';
 
 /** Returns a function that deletes a record and shows `message` with an undo action. */
 export function useUndoableDeletion(): <Type extends RecordType>(
@@ -12,19 +9,11 @@ export function useUndoableDeletion(): <Type extends RecordType>(
   entity: Entity<Type>,
   message: string,
 ) => Promise<void> {
-  const { t } = useTranslation();
-  const { system } = useServices();
   const { records } = useAccount();
-  const showError = useShowError();
+  const offerUndo = useUndoOffer();
 
   return async (type, entity, message) => {
     await records.deleteRecord(type, entity.id);
-    system.showSnackbar({
-      text: message,
-      action: {
-        label: t('common.undo'),
-        onPress: () => void records.saveRecord(type, entity).catch(showError),
-      },
-    });
+    offerUndo({ message, undoChange: () => records.saveRecord(type, entity) });
   };
 }

@@ -131,3 +131,15 @@ it("returns to the server's profile when the server refuses a change", async () 
 
   expect(app.account.getProfile().displayName).toBe('');
 });
+
+it('keeps its edit when another device uploaded an older version to a restored server', async () => {
+  const { app, entry } = await createAppWithSyncedEntry();
+  const [olderVersion] = app.serverRecords;
+  await app.saveRecord('cycleEntry', { ...entry, flow: 'heavy' });
+  await app.syncNow();
+  app.serverRecords.splice(1, 1, olderVersion, olderVersion);
+
+  await app.syncNow();
+
+  expect(app.listRecords('cycleEntry')).toMatchObject([{ flow: 'heavy' }]);
+});

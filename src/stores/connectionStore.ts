@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Services } from '@/services/Services';
 
-export interface ConnectionState {
+interface ConnectionState {
   /** The phone has a network interface up. */
   isConnected: boolean;
   /** False from a request that got no answer until one that does, or until the network changes. */

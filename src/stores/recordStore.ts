@@ -38,6 +38,8 @@ export interface RecordStore extends StoreApi<RecordSnapshot> {
     type: Type,
     patch: Partial<Settings[Type]>,
   ): Promise<void>;
+  /** Queues the records that the server rejected for another upload. */
+  requeueRejectedRecords(): Promise<void>;
   replica: Replica;
 }
 
@@ -103,6 +105,14 @@ export function createRecordStore({
     };
   }
 
+  function requeueRecords(syncStates: LocalRecord['syncState'][]): Promise<void> {
+    return commitRecords((snapshot) =>
+      listLocalRecords(snapshot)
+        .filter((record) => syncStates.includes(record.syncState))
+        .map((record) => ({ ...record, mutationId: generateUuid(), syncState: 'pending' })),
+    );
+  }
+
   return {
     ...store,
     async saveRecord(type, entity) {
@@ -119,17 +129,14 @@ export function createRecordStore({
         const data = { ...getSettings(snapshot, type), ...patch };
         return [createVersion(snapshot, { type, id: SINGLETON_RECORD_ID, data })];
       }),
+    requeueRejectedRecords: () => requeueRecords(['rejected']),
     replica: {
       getSnapshot: store.getState,
       commitRecords,
       getCursor: () => values.getValue(SYNC_CURSOR),
       setCursor: (cursor) => values.setValue(SYNC_CURSOR, cursor),
       async resetSync() {
-        await commitRecords((snapshot) =>
-          listLocalRecords(snapshot)
-            .filter((record) => record.syncState !== 'pending')
-            .map((record) => ({ ...record, mutationId: generateUuid(), syncState: 'pending' })),
-        );
+        await requeueRecords(['synced', 'rejected']);
         await values.setValue(SYNC_CURSOR, 0);
       },
     },

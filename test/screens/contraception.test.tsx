@@ -1,5 +1,6 @@
 import { SINGLETON_RECORD_ID } from '@shared/records';
 import { buildCycleEntry } from '@test/factories';
+import { buildPregnancy } from '@test/pregnancyFactories';
 import { pickValue, renderSignedInApp, tapControl } from '@test/renderApp';
 import { screen, waitFor } from '@testing-library/react-native';
 
@@ -90,4 +91,19 @@ it('keeps the fertile window for a copper IUD', async () => {
   await renderWithMethod('/tracking', 'copperIud', '2035-01-01');
 
   expect(await screen.findAllByRole('button', { name: /jour fertile/ })).toHaveLength(7);
+});
+
+it('does not reuse the renewal date of an implant for an IUD', async () => {
+  await renderWithMethod('/contraception/method', 'implant', '2029-01-01');
+  await tapControl('Stérilet hormonal', 'radio');
+
+  await tapControl('Enregistrer');
+
+  expect(await screen.findByText('Indiquez la date donnée par votre soignant.')).toBeOnTheScreen();
+});
+
+it('does not open the method form during a pregnancy', async () => {
+  await renderSignedInApp('/contraception/method', { records: { pregnancy: [buildPregnancy()] } });
+
+  expect(await screen.findByText('En pause pendant la grossesse')).toBeOnTheScreen();
 });

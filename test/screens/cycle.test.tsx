@@ -16,6 +16,14 @@ describe('Home', () => {
     expect(await screen.findByText('Jour 1')).toBeOnTheScreen();
   });
 
+  it('leads with Learn after the member declines tracking', async () => {
+    await renderSignedInApp();
+
+    await tapControl('Je n’ai rien à suivre');
+
+    expect(await screen.findByText(/Des réponses simples/)).toBeOnTheScreen();
+  });
+
   it('does not mention pregnancy to a member under 15', async () => {
     await renderSignedInApp('/', { user: { ageBand: '<15' } });
 
@@ -135,3 +143,14 @@ describe('cycle settings', () => {
     expect(await screen.findByText('vers le 30 mars')).toBeOnTheScreen();
   });
 });
+
+it.each(['9999-12-31', '2027-02-30', 'tomorrow'])(
+  'starts a period today when a link has the date %s',
+  async (date) => {
+    await renderSignedInApp(`/cycle/period?date=${date}`);
+
+    expect(
+      await screen.findByRole('button', { name: /^Premier jour, 22\smars 2027/ }),
+    ).toBeOnTheScreen();
+  },
+);

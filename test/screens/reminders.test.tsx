@@ -77,6 +77,34 @@ it('opens the reminder list when a notification is tapped', async () => {
   expect(await screen.findByText('Vos règles approchent')).toBeOnTheScreen();
 });
 
+it('keeps her notifications while another account is open on the phone', async () => {
+  const app = await renderWithPeriodReminder();
+  await app.restartProcess();
+  await app.runtime.session.suspendSession();
+  await app.continueAsGuest();
+  await app.saveRecord('cycleEntry', buildCycleEntry('2027-03-02'));
+
+  await app.renderRoute();
+
+  await waitFor(() =>
+    expect(listPendingTimes(app)).toEqual(['2027-03-27T08:00:00.000Z', '2027-03-28T08:00:00.000Z']),
+  );
+});
+
+it('reports a full disk once, not at each clock tick', async () => {
+  const app = await renderWithPeriodReminder();
+  await app.setSwitch('network', 'offline');
+  await app.setSwitch('storage', 'full');
+  await app.setTime('2027-03-27T08:01:00Z');
+  await waitFor(() => expect(app.phone.listEvents('snackbar')).toHaveLength(1));
+
+  await app.setTime('2027-03-27T08:02:00Z');
+  // Writes are queued, so this resolves after the reminder write has failed.
+  await act(() => app.account.records.applyChanges([]));
+
+  expect(app.phone.listEvents('snackbar')).toHaveLength(1);
+});
+
 describe('with notifications denied', () => {
   async function renderDenied(route) {
     const app = createTestApp({ time: '2027-03-27T08:00:00Z' });

@@ -44,17 +44,56 @@ it('says that the backup failed when the server answers with an error', async ()
   ).toBeOnTheScreen();
 });
 
-it('says that rejected records stay on the phone', async () => {
-  const app = await renderWithOfflineChanges();
-  app.server.setHandler('put', '/records', ({ body }) => ({
-    results: body.mutations.map(({ mutationId }) => ({ mutationId, status: 'rejected' })),
-    previousCursor: 0,
-    cursor: 0,
-  }));
+describe('a rejected record', () => {
+  const rejectedEntry = buildCycleEntry('2027-03-01');
 
-  await app.setSwitch('network', 'online');
+  async function renderWithRejectedEntry(route) {
+    const app = await renderSignedInApp(route, {
+      records: { cycleEntry: [buildCycleEntry('2027-02-01')] },
+    });
+    await app.syncNow();
+    const log = app.server.getRecordLog(app.account.id);
+    app.server.setHandler('put', '/records', ({ body }) => ({
+      results: body.mutations.map(({ id, mutationId }) => ({
+        mutationId,
+        status: id === rejectedEntry.id ? 'rejected' : 'applied',
+      })),
+      previousCursor: log.length,
+      cursor: log.length,
+    }));
+    await app.saveRecord('cycleEntry', rejectedEntry);
+    await app.syncNow();
+    return app;
+  }
 
-  expect(await screen.findByText(/2 changements n’ont pas pu être sauvegardés/)).toBeOnTheScreen();
+  it('is counted in the strip', async () => {
+    await renderWithRejectedEntry('/');
+
+    expect(await screen.findByText(/1 changement n’a pas pu être sauvegardé/)).toBeOnTheScreen();
+  });
+
+  it('is flagged on its own row', async () => {
+    await renderWithRejectedEntry('/cycle/history');
+
+    expect(await screen.findByRole('button', { name: /Non sauvegardé/ })).toHaveTextContent(
+      /mars 2027/,
+    );
+  });
+
+  it('is the only entry that a retry uploads', async () => {
+    const app = await renderWithRejectedEntry('/');
+    app.server.requests.length = 0;
+
+    await tapControl('Réessayer');
+
+    await waitFor(() =>
+      expect(
+        app.server.requests
+          .flatMap(({ body }) => body?.mutations ?? [])
+          .filter(({ type }) => type === 'cycleEntry'),
+      ).toMatchObject([{ id: rejectedEntry.id }]),
+    );
+  });
 });
 
 it('shows a notice when the device clock is earlier than the last sync', async () => {
@@ -85,4 +124,15 @@ it('shows the error boundary when a screen throws', async () => {
   await tapControl(/^Premier jour/);
 
   expect(await screen.findByText('L’application a eu un problème')).toBeOnTheScreen();
+});
+
+it('opens urgent help when the stored data is unreadable', async () => {
+  const app = await renderSignedInApp();
+  await app.setSwitch('keystore', 'unreadable');
+  await app.restartProcess();
+  await app.renderRoute();
+
+  await tapControl('J’ai besoin d’aide maintenant');
+
+  expect(await screen.findByText('118')).toBeOnTheScreen();
 });

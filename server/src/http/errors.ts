@@ -9,7 +9,7 @@ export const COMMON_ERROR_STATUSES = {
   service_unavailable: 503,
 } as const;
 
-export interface ErrorDetails {
+interface ErrorDetails {
   /** Dotted path of the invalid request field. */
   field?: string;
   retryAfterSeconds?: number;

@@ -56,3 +56,10 @@ it.each([
 
   expect(buildCardSummary([], visits).lastVisitAt).toBe(DONE_VISIT.dateTime);
 });
+
+it.each(['B+', null])(
+  "prefers the health profile's blood group %s to the pregnancy's",
+  (bloodGroup) => {
+    expect(buildCardSummary([ACTIVE], [], { bloodGroup }).bloodGroup).toBe(bloodGroup);
+  },
+);

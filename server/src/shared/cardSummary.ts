@@ -44,14 +44,16 @@ function findLastVisitTime(visits: readonly Visit[]): string | undefined {
     .at(-1);
 }
 
-/** The blood group stays after the pregnancy that recorded it ends. The due date does not. */
+/** Without `healthProfile`, the blood group is that of the active pregnancy, or else the latest one. */
 export function buildCardSummary(
   pregnancies: readonly Pregnancy[],
   visits: readonly Visit[],
+  healthProfile?: Pick<CardSummary, 'bloodGroup'>,
 ): CardSummary {
   const activePregnancy = findActivePregnancy(pregnancies);
   return {
-    bloodGroup: (activePregnancy ?? findLatestPregnancy(pregnancies))?.bloodGroup ?? null,
+    bloodGroup:
+      (healthProfile ?? activePregnancy ?? findLatestPregnancy(pregnancies))?.bloodGroup ?? null,
     dueDate: activePregnancy?.dueDate ?? null,
     lastVisitAt: findLastVisitTime(visits) ?? null,
   };

@@ -21,7 +21,7 @@ const PURPOSE_BY_SERVICE: Record<EmergencyService, EmergencyPurpose> = {
 };
 
 /** Sources are in docs/urgent-help.md. No source confirms a SAMU line in Benin or Togo. */
-export const EMERGENCY_NUMBERS: Record<Country, readonly EmergencyNumber[]> = {
+const EMERGENCY_NUMBERS: Record<Country, readonly EmergencyNumber[]> = {
   BJ: [
     { service: 'rescue', phoneNumber: '118' },
     { service: 'police', phoneNumber: '117' },

@@ -11,6 +11,7 @@ import { IconCircle } from '@/components/Icon';
 import { SwitchRow } from '@/components/ListRow';
 import { PermissionNotice } from '@/components/reminders/PermissionNotice';
 import { Screen } from '@/components/Screen';
+import { TrackingOffNotice } from '@/components/tracking/TrackingOffNotice';
 import { useAction } from '@/hooks/useAction';
 import { useRecordSnapshot } from '@/hooks/useRecords';
 import { findDailySchedule, type DailySchedule } from '@/lib/contraception/dailySchedule';
@@ -29,6 +30,7 @@ export default function DailyReminderScreen(): ReactElement {
 
   return (
     <Screen header={<BackHeader title={t('contraception.daily.reminder')} />}>
+      {schedule.purpose === 'supplement' && <TrackingOffNotice />}
       <IntakeCard schedule={schedule} />
       <RowCard>
         <SwitchRow

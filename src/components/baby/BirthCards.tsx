@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, RowCard } from '@/components/Card';
 import { IconCircle } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
+import { RejectedRecordTag } from '@/components/sync/RejectedRecordTag';
 import { DangerSignsLink } from '@/components/urgentHelp/DangerSignsLink';
 import { VisitSummaryCard } from '@/components/visits/VisitSummaryCard';
 import { useActivePregnancy } from '@/hooks/pregnancy/useActivePregnancy';
@@ -30,6 +31,7 @@ export function BirthCards({ birth }: { birth: Birth }): ReactElement {
     <>
       <Card>
         <BabySummary birth={birth} />
+        <RejectedRecordTag type="child" ids={birth.children.map(({ id }) => id)} />
       </Card>
       {isPostnatalPeriod ? <PostnatalDangerLinks /> : <DangerSignsLink group="newborn" />}
       {isPostnatalPeriod && <VisitSummaryCard plan={postnatalPlan} />}

@@ -1,4 +1,3 @@
-import { buildCardSummary } from '@shared/cardSummary';
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,8 +8,8 @@ import { Skeleton } from '@/components/Skeleton';
 import { StaggeredEntry } from '@/components/StaggeredEntry';
 import { ErrorView } from '@/components/StatusView';
 import { ConfirmationButton } from '@/components/tracking/ConfirmationButton';
+import { useCardSummary } from '@/hooks/card/useCardSummary';
 import { useHealthCard } from '@/hooks/card/useHealthCard';
-import { useRecords } from '@/hooks/useRecords';
 
 import { CardFace } from './CardFace';
 import { CodeChangeNotice } from './CodeChangeNotice';
@@ -21,7 +20,7 @@ export function MemberCard(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const { card, supersededCode, creation, replacement } = useHealthCard();
-  const summary = buildCardSummary(useRecords('pregnancy'), useRecords('visit'));
+  const summary = useCardSummary();
 
   if (!card) {
     return creation.error ? (
@@ -31,7 +30,6 @@ export function MemberCard(): ReactElement {
     );
   }
   const { cardCode } = card;
-  const canAddBloodGroup = summary.dueDate !== null && summary.bloodGroup === null;
   return (
     <>
       {supersededCode ? (
@@ -43,14 +41,12 @@ export function MemberCard(): ReactElement {
       <AppText variant="secondary" isCentered>
         {t('card.hint')}
       </AppText>
-      {canAddBloodGroup && (
-        <Button
-          variant="tonal"
-          icon="plus"
-          label={t('card.addBloodGroup')}
-          onPress={() => router.push('/pregnancy/form')}
-        />
-      )}
+      <Button
+        variant={summary.bloodGroup ? 'text' : 'tonal'}
+        icon="droplet"
+        label={t(summary.bloodGroup ? 'card.bloodGroup.edit' : 'card.bloodGroup.add')}
+        onPress={() => router.push('/blood-group')}
+      />
       <ShareSection key={cardCode} cardCode={cardCode} />
       <TagSection card={card} />
       <ConfirmationButton

@@ -7,6 +7,7 @@ import { IconCircle } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { PermissionNotice } from '@/components/reminders/PermissionNotice';
 import { StatusView } from '@/components/StatusView';
+import { RejectedRecordTag } from '@/components/sync/RejectedRecordTag';
 import { useAction } from '@/hooks/useAction';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useRecordSnapshot } from '@/hooks/useRecords';
@@ -41,6 +42,7 @@ export function CurrentMethod({
   return (
     <>
       {renewalDate ? <RenewalNotice renewalDate={renewalDate} /> : null}
+      <RejectedRecordTag type="contraception" ids={[contraception.id]} />
       {schedule ? (
         <IntakeCard schedule={schedule}>
           <DailyReminderRow schedule={schedule} />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useRecordSnapshot } from '@/hooks/useRecords';
-import { findDailySchedule } from '@/lib/contraception/dailySchedule';
+import { findEnabledSchedule } from '@/lib/contraception/dailySchedule';
 import { findCurrentContraception } from '@/lib/contraception/methods';
 
 import { IntakeCard } from './IntakeCard';
@@ -10,11 +10,11 @@ import { RenewalNotice } from './RenewalNotice';
 /** What her contraception or supplement asks of her today, on Home. */
 export function DailyCareCards(): ReactElement {
   const records = useRecordSnapshot();
-  const schedule = findDailySchedule(records);
+  const schedule = findEnabledSchedule(records);
   const renewalDate = findCurrentContraception(records)?.renewalDate;
   return (
     <>
-      {schedule?.isReminderEnabled && <IntakeCard schedule={schedule} />}
+      {schedule && <IntakeCard schedule={schedule} />}
       {renewalDate ? <RenewalNotice renewalDate={renewalDate} /> : null}
     </>
   );

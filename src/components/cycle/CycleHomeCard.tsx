@@ -6,6 +6,7 @@ import { Card } from '@/components/Card';
 import { CalendarPage } from '@/components/illustrations/CalendarPage';
 import { StatusView } from '@/components/StatusView';
 import { Tag } from '@/components/Tag';
+import { TrackingOptOutButton } from '@/components/tracking/TrackingOptOutButton';
 import { useCycleHeadline } from '@/hooks/cycle/useCycleHeadline';
 import { useCycleOverview } from '@/hooks/cycle/useCycleOverview';
 import { useProfile } from '@/hooks/useProfile';
@@ -97,6 +98,7 @@ export function CycleHomeCard({ pregnancyPrompt }: CycleHomeCardProps): ReactEle
       >
         <LogPeriodButton overview={overview} />
         {textName === 'noEntries' && pregnancyPrompt}
+        {reason === 'noEntries' && <TrackingOptOutButton />}
       </StatusView>
     </Card>
   );

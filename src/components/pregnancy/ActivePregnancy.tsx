@@ -6,8 +6,10 @@ import { Card, RowCard } from '@/components/Card';
 import { SupplementCard } from '@/components/contraception/SupplementCard';
 import { IconCircle } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
+import { RejectedRecordTag } from '@/components/sync/RejectedRecordTag';
 import { DangerSignsLink } from '@/components/urgentHelp/DangerSignsLink';
 import { VisitSummaryCard } from '@/components/visits/VisitSummaryCard';
+import { useCardSummary } from '@/hooks/card/useCardSummary';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useToday } from '@/hooks/useNow';
 import { useRecordSnapshot } from '@/hooks/useRecords';
@@ -23,7 +25,8 @@ export function ActivePregnancy({ pregnancy }: { pregnancy: Pregnancy }): ReactE
   const { t } = useTranslation();
   const router = useRouter();
   const { formatDay } = useDateFormatter();
-  const { lmpDate, bloodGroup } = pregnancy;
+  const { bloodGroup } = useCardSummary();
+  const { lmpDate } = pregnancy;
   const { weeks } = getGestationalAge(lmpDate, useToday());
   const plan = getPrenatalPlan(useRecordSnapshot(), pregnancy);
 
@@ -33,6 +36,7 @@ export function ActivePregnancy({ pregnancy }: { pregnancy: Pregnancy }): ReactE
       <LateTermNotice pregnancy={pregnancy} />
       <Card>
         <PregnancySummary pregnancy={pregnancy} />
+        <RejectedRecordTag type="pregnancy" ids={[pregnancy.id]} />
       </Card>
       <DangerSignsLink group="pregnancy" />
       <VisitSummaryCard plan={plan} />
@@ -47,7 +51,7 @@ export function ActivePregnancy({ pregnancy }: { pregnancy: Pregnancy }): ReactE
               ? t('pregnancy.bloodGroup.selfReported', { bloodGroup })
               : t('pregnancy.bloodGroup.missing')
           }
-          onPress={() => router.push('/pregnancy/form')}
+          onPress={() => router.push('/blood-group')}
         />
         <ListRow
           leading={<IconCircle name="edit-2" />}

@@ -14,6 +14,8 @@ import { Screen } from '@/components/Screen';
 import { StatusView } from '@/components/StatusView';
 import { ConfirmationButton } from '@/components/tracking/ConfirmationButton';
 import { useAction } from '@/hooks/useAction';
+import { useRecordSnapshot } from '@/hooks/useRecords';
+import { getDisplayedOutcome } from '@/lib/pregnancy/getDisplayedOutcome';
 import { planPregnancyReopening } from '@/lib/pregnancy/pregnancyChanges';
 import type { EndedPregnancy } from '@/lib/pregnancy/pregnancyState';
 import { useAccount } from '@/providers/AccountProvider';
@@ -47,7 +49,7 @@ export function OutcomeScreen({ pregnancy }: { pregnancy: EndedPregnancy }): Rea
   const reopening = useAction(() =>
     records.applyChanges(planPregnancyReopening(records.getState(), pregnancy)),
   );
-  const reason = pregnancy.endedReason ?? 'other';
+  const reason = getDisplayedOutcome(useRecordSnapshot(), pregnancy);
 
   return (
     <Screen header={<BackHeader title={t('home.trackingTitle')} />}>

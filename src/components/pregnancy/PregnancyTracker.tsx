@@ -12,7 +12,8 @@ import { ListRow } from '@/components/ListRow';
 import { StatusView } from '@/components/StatusView';
 import { SectionRedirect } from '@/components/tracking/SectionRedirect';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
-import { useRecords } from '@/hooks/useRecords';
+import { useRecords, useRecordSnapshot } from '@/hooks/useRecords';
+import { getDisplayedOutcome } from '@/lib/pregnancy/getDisplayedOutcome';
 import { findActivePregnancy, findLastEndedPregnancy } from '@/lib/pregnancy/pregnancyState';
 
 import { ActivePregnancy } from './ActivePregnancy';
@@ -49,6 +50,7 @@ export function PregnancyTracker(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const { formatFullDate } = useDateFormatter();
+  const records = useRecordSnapshot();
   const pregnancies = useRecords('pregnancy');
   const activePregnancy = findActivePregnancy(pregnancies);
   const endedPregnancy = findLastEndedPregnancy(pregnancies);
@@ -57,7 +59,7 @@ export function PregnancyTracker(): ReactElement {
   if (activePregnancy) {
     return <ActivePregnancy pregnancy={activePregnancy} />;
   }
-  if (endedPregnancy && endedPregnancy.endedReason !== 'birth') {
+  if (endedPregnancy && getDisplayedOutcome(records, endedPregnancy) !== 'birth') {
     return <StoppedTracker />;
   }
   if (endedPregnancy && wasActiveOnMount) {

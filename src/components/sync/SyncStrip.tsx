@@ -12,9 +12,7 @@ export function SyncStrip(): ReactElement | null {
   const account = useAccount();
   const status = useSyncStatus();
   const retry = useAction(async () => {
-    if (status.rejectedCount > 0) {
-      await account.records.replica.resetSync();
-    }
+    await account.records.requeueRejectedRecords();
     await account.sync.syncNow();
   });
   const retryAction = {

@@ -6,6 +6,7 @@ import { Dialog } from '@/components/Dialog';
 import { Padlock } from '@/components/illustrations/Padlock';
 import { Screen } from '@/components/Screen';
 import { StatusView } from '@/components/StatusView';
+import { StandaloneUrgentHelp } from '@/components/urgentHelp/StandaloneUrgentHelp';
 import { useAction } from '@/hooks/useAction';
 import { useRuntime } from '@/providers/RuntimeProvider';
 
@@ -14,11 +15,26 @@ export function UnreadableDataScreen(): ReactElement {
   const { t } = useTranslation();
   const { session } = useRuntime();
   const [isConfirming, setIsConfirming] = useState(false);
+  const [isHelpOpen, setIsHelpOpen] = useState(false);
   const retry = useAction(session.restoreSession);
   const erasure = useAction(session.signOut);
 
+  if (isHelpOpen) {
+    return <StandaloneUrgentHelp onClose={() => setIsHelpOpen(false)} />;
+  }
   return (
-    <Screen isCentered>
+    <Screen
+      isCentered
+      footer={
+        <Button
+          variant="text"
+          accent="danger"
+          icon="phone"
+          label={t('common.needHelpNow')}
+          onPress={() => setIsHelpOpen(true)}
+        />
+      }
+    >
       <StatusView
         illustration={Padlock}
         title={t('sync.unreadable.title')}

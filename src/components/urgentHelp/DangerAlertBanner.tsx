@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
-import { useAction, useShowError } from '@/hooks/useAction';
+import { useAction } from '@/hooks/useAction';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useNow } from '@/hooks/useNow';
 import { useStoredValue } from '@/hooks/useStoredValue';
+import { useUndoOffer } from '@/hooks/useUndoOffer';
 import { useAccount } from '@/providers/AccountProvider';
-import { useServices } from '@/providers/RuntimeProvider';
 import { DANGER_ALERT } from '@/stores/urgentHelp/dangerAlert';
 
 import { EmergencyNumbers } from './EmergencyNumbers';
@@ -17,20 +17,16 @@ import { SeekCareBanner } from './SeekCareBanner';
 export function DangerAlertBanner(): ReactElement | null {
   const { t } = useTranslation();
   const { values } = useAccount();
-  const { system } = useServices();
   const { formatRelativeDateTime } = useDateFormatter();
   const now = useNow();
-  const showError = useShowError();
+  const offerUndo = useUndoOffer();
   const alert = useStoredValue(DANGER_ALERT);
 
   const dismissAction = useAction(async () => {
     await values.setValue(DANGER_ALERT, null);
-    system.showSnackbar({
-      text: t('urgentHelp.alert.dismissed'),
-      action: {
-        label: t('common.undo'),
-        onPress: () => void values.setValue(DANGER_ALERT, alert).catch(showError),
-      },
+    offerUndo({
+      message: t('urgentHelp.alert.dismissed'),
+      undoChange: () => values.setValue(DANGER_ALERT, alert),
     });
   });
 

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Icon, type IconName } from '@/components/Icon';
+import { RejectedRecordTag } from '@/components/sync/RejectedRecordTag';
 import { Touchable } from '@/components/Touchable';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
 import { useToday } from '@/hooks/useNow';
@@ -75,6 +76,7 @@ export function TimelineRow({
           <View style={styles.texts}>
             <AppText variant="label">{title}</AppText>
             <AppText variant="secondary">{dateText}</AppText>
+            {entry.visit && <RejectedRecordTag type="visit" ids={[entry.visit.id]} />}
           </View>
           {isDetailed && <Icon name="chevron-right" color="textSecondary" />}
         </View>

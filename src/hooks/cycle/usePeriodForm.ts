@@ -1,6 +1,7 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { useAction, type Action } from '@/hooks/useAction';
+import { useDraftForm, type DraftForm } from '@/hooks/tracking/useDraftForm';
 import { useUndoableDeletion } from '@/hooks/useUndoableDeletion';
 import { extendPreviousPeriod } from '@/lib/cycle/extendPreviousPeriod';
 import {
@@ -12,7 +13,6 @@ import { validatePeriod, type PeriodError } from '@/lib/cycle/validatePeriod';
 import { isCalendarDate, type CalendarDate } from '@/lib/dates';
 import type { RecordData } from '@/lib/sync/records';
 import { useAccount } from '@/providers/AccountProvider';
-import { useRuntime } from '@/providers/RuntimeProvider';
 
 import { useCycleOverview } from './useCycleOverview';
 
@@ -20,21 +20,18 @@ type PeriodDraft = RecordData<'cycleEntry'> & { id?: string };
 
 export type PeriodFormParams = { id?: string; date?: string };
 
-interface PeriodForm {
-  draft: PeriodDraft;
+interface PeriodForm extends DraftForm<PeriodDraft> {
   /** The stored entry, unless the period is new. */
   entry: CycleEntry | undefined;
   suggestedEndDate: CalendarDate;
-  error: PeriodError | null;
-  hasChanges: boolean;
-  isFinished: boolean;
+  /** The field that `errorMessage` describes. */
+  invalidField: PeriodError['field'] | undefined;
   /** The previous period extended to include the draft, while she is asked whether they are one. */
   extensionOffer: CycleEntry | null;
-  updateDraft(patch: Partial<PeriodDraft>): void;
-  submitDraft(): void;
+  /** Saves `period`, which is the extended period or the draft. */
+  answerExtensionOffer(period: PeriodDraft): void;
   dismissExtensionOffer(): void;
-  saving: Action<PeriodDraft>;
-  deletion: Action<CycleEntry>;
+  deleteEntry(entry: CycleEntry): void;
 }
 
 /** A period that would be over by now gets an end date; a recent one is still going on. */
@@ -42,7 +39,7 @@ function createDraft(
   { today, periodLength }: CycleOverview,
   date: string | undefined,
 ): PeriodDraft {
-  const startDate = date && isCalendarDate(date) ? date : today;
+  const startDate = date && isCalendarDate(date) && date < today ? date : today;
   const assumedEndDate = getAssumedEndDate({ startDate }, periodLength);
   return {
     startDate,
@@ -53,54 +50,53 @@ function createDraft(
 }
 
 export function usePeriodForm({ id, date }: PeriodFormParams): PeriodForm {
-  const { i18n } = useRuntime();
+  const { t } = useTranslation();
   const { records } = useAccount();
   const overview = useCycleOverview();
   const deleteWithUndo = useUndoableDeletion();
+  const [extensionOffer, setExtensionOffer] = useState<CycleEntry | null>(null);
   const entry = overview.entries.find((other) => other.id === id);
   const otherEntries = overview.entries.filter((other) => other !== entry);
 
-  const [initialDraft] = useState<PeriodDraft>(() => entry ?? createDraft(overview, date));
-  const [draft, setDraft] = useState(initialDraft);
-  const [extensionOffer, setExtensionOffer] = useState<CycleEntry | null>(null);
-  const [error, setError] = useState<PeriodError | null>(null);
-  const [isFinished, setIsFinished] = useState(false);
+  function findError(period: PeriodDraft): PeriodError | null {
+    return validatePeriod(period, otherEntries, overview.today);
+  }
 
-  const saving = useAction(async (period: PeriodDraft) => {
-    setExtensionOffer(null);
-    await records.saveRecord('cycleEntry', period);
-    setIsFinished(true);
+  function savePeriod(period: PeriodDraft): Promise<unknown> {
+    return records.saveRecord('cycleEntry', period);
+  }
+
+  const form = useDraftForm<PeriodDraft>({
+    createDraft: () => entry ?? createDraft(overview, date),
+    validateDraft(period) {
+      const error = findError(period);
+      return error && t(`cycle.form.errors.${error.code}`);
+    },
+    saveDraft: savePeriod,
   });
-  const deletion = useAction(async (period: CycleEntry) => {
-    await deleteWithUndo('cycleEntry', period, i18n.t('cycle.form.deleted'));
-    setIsFinished(true);
-  });
+  const { draft, completion } = form;
+  const invalidField = findError(draft)?.field;
 
   return {
-    draft,
+    ...form,
     entry,
     suggestedEndDate: getAssumedEndDate({ startDate: draft.startDate }, overview.periodLength),
-    error,
-    hasChanges: draft !== initialDraft,
-    isFinished,
+    invalidField,
     extensionOffer,
-    saving,
-    deletion,
-    updateDraft(patch) {
-      setDraft({ ...draft, ...patch });
-      setError(null);
-    },
     submitDraft() {
-      const validationError = validatePeriod(draft, otherEntries, overview.today);
-      const offer = entry ? null : extendPreviousPeriod(draft, otherEntries);
-      if (validationError) {
-        setError(validationError);
-      } else if (offer) {
+      const offer = entry || invalidField ? null : extendPreviousPeriod(draft, otherEntries);
+      if (offer) {
         setExtensionOffer(offer);
       } else {
-        saving.run(draft);
+        form.submitDraft();
       }
     },
+    answerExtensionOffer(period) {
+      setExtensionOffer(null);
+      completion.run(() => savePeriod(period));
+    },
     dismissExtensionOffer: () => setExtensionOffer(null),
+    deleteEntry: (period) =>
+      completion.run(() => deleteWithUndo('cycleEntry', period, t('cycle.form.deleted'))),
   };
 }

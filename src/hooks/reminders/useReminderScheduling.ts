@@ -3,10 +3,13 @@ import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useShowError } from '@/hooks/useAction';
+import { useDeviceState } from '@/hooks/useDeviceState';
+import { useFailureReport } from '@/hooks/useFailureReport';
 import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 import { createNotificationReconciler } from '@/lib/reminders/createNotificationReconciler';
 import { planNotifications } from '@/lib/reminders/planNotifications';
 import { planReminderRecords } from '@/lib/reminders/planReminderRecords';
+import type { Reminder } from '@/lib/reminders/reminder';
 import { listEntities } from '@/lib/sync/records';
 import { useAccount } from '@/providers/AccountProvider';
 import { useServices } from '@/providers/RuntimeProvider';
@@ -19,47 +22,73 @@ const HAS_REQUESTED_PERMISSION: StoredValue<boolean> = {
   initialValue: false,
 };
 
-/** Keeps notifications and reminder records in step with the derived reminders. Mount it once. */
-export function useReminderScheduling(): void {
-  const { t } = useTranslation();
-  const router = useRouter();
-  const { push, clock } = useServices();
-  const { id: accountId, records, values } = useAccount();
+/** Shows the system prompt once, when the account first has a reminder. */
+function usePermissionPrompt(hasReminders: boolean): void {
+  const { values } = useAccount();
   const { permission, requestPermission } = useNotificationPermission();
   const showError = useShowError();
-  const reminders = useReminders().all;
-  const reconcileNotifications = useMemo(() => createNotificationReconciler(push), [push]);
-
-  // The system prompt comes once, when there is first something to remind her of.
-  const needsPermission = reminders.length > 0 && permission === 'undetermined';
+  const needsPermission = hasReminders && permission === 'undetermined';
   useEffect(() => {
     if (needsPermission && !values.getValue(HAS_REQUESTED_PERMISSION)) {
       values.setValue(HAS_REQUESTED_PERMISSION, true).then(requestPermission).catch(showError);
     }
   }, [needsPermission, values, requestPermission, showError]);
+}
+
+function useNotificationUpdates(reminders: Reminder[]): void {
+  const { t } = useTranslation();
+  const { push, clock } = useServices();
+  const accountId = useAccount().id;
+  const { localAccounts } = useDeviceState();
+  const { permission } = useNotificationPermission();
+  const reportFailure = useFailureReport();
+  const reconcileNotifications = useMemo(() => createNotificationReconciler(push), [push]);
 
   useEffect(() => {
     if (permission) {
-      const context = {
+      const plan = planNotifications(permission === 'granted' ? reminders : [], {
         accountId,
+        otherAccountIds: localAccounts.map(({ id }) => id).filter((id) => id !== accountId),
         now: clock.now(),
         title: t('common.appName'),
         body: t('reminders.notification'),
-      };
-      reconcileNotifications(
-        permission === 'granted' ? planNotifications(reminders, context) : [],
-      ).catch(showError);
+      });
+      reportFailure(reconcileNotifications(plan));
     }
-  }, [permission, reminders, accountId, clock, t, reconcileNotifications, showError]);
+  }, [
+    permission,
+    reminders,
+    accountId,
+    localAccounts,
+    clock,
+    t,
+    reconcileNotifications,
+    reportFailure,
+  ]);
+}
 
+function useReminderRecordUpdates(reminders: Reminder[]): void {
+  const { clock } = useServices();
+  const { id: accountId, records } = useAccount();
+  const reportFailure = useFailureReport();
   useEffect(() => {
     const storedReminders = listEntities(records.getState(), 'reminder');
-    records
-      .applyChanges(
-        planReminderRecords(reminders, storedReminders, { accountId, now: clock.now() }),
-      )
-      .catch(showError);
-  }, [reminders, records, accountId, clock, showError]);
+    const changes = planReminderRecords(reminders, storedReminders, {
+      accountId,
+      now: clock.now(),
+    });
+    reportFailure(records.applyChanges(changes));
+  }, [reminders, records, accountId, clock, reportFailure]);
+}
 
+/** Reconciles notifications and reminder records with the derived reminders. Mount it once. */
+export function useReminderScheduling(): void {
+  const router = useRouter();
+  const { push } = useServices();
+  const reminders = useReminders().all;
+
+  usePermissionPrompt(reminders.length > 0);
+  useNotificationUpdates(reminders);
+  useReminderRecordUpdates(reminders);
   useEffect(() => push.subscribeToTaps(() => router.navigate('/reminders')), [push, router]);
 }

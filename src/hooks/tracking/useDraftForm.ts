@@ -5,7 +5,7 @@ import { useAction, type Action } from '@/hooks/useAction';
 interface DraftFormOptions<Draft> {
   createDraft(): Draft;
   /** Returns the message to show beside the invalid field, or null. */
-  validateDraft(draft: Draft): string | null;
+  validateDraft?(draft: Draft): string | null;
   saveDraft(draft: Draft): Promise<unknown>;
 }
 
@@ -34,10 +34,12 @@ export function useDraftForm<Draft>({
   const [hasFailedValidation, setHasFailedValidation] = useState(false);
   const [isFinished, setIsFinished] = useState(false);
   const completion = useAction(async (writeRecords: () => Promise<unknown>) => {
+    // Once stored, a draft can fail validation against its own record.
+    setHasFailedValidation(false);
     await writeRecords();
     setIsFinished(true);
   });
-  const errorMessage = validateDraft(draft) ?? undefined;
+  const errorMessage = validateDraft?.(draft) ?? undefined;
 
   return {
     draft,

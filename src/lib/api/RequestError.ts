@@ -1,6 +1,6 @@
 import type { Schemas } from '@/types/models';
 
-export type RequestErrorCode = Schemas['ErrorCode'] | 'offline' | 'timeout';
+type RequestErrorCode = Schemas['ErrorCode'] | 'offline' | 'timeout';
 
 export class RequestError extends Error {
   readonly code: RequestErrorCode;

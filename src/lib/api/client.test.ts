@@ -90,3 +90,11 @@ it.each([200, 401, 502])(
     await expect(api.GET('/me')).rejects.toMatchObject({ code: 'offline' });
   },
 );
+
+it.each(['{"records":', ''])('treats the truncated body %j as offline', async (body) => {
+  const { api } = createTestClient(
+    async () => new Response(body, { headers: { 'Content-Type': 'application/json' } }),
+  );
+
+  await expect(api.GET('/me')).rejects.toMatchObject({ code: 'offline' });
+});

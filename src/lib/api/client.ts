@@ -23,6 +23,11 @@ interface ServerResponse {
   text: string;
 }
 
+/** A SyntaxError's message can quote the response body. */
+function describeNetworkFailure(error: unknown): string {
+  return error instanceof SyntaxError ? 'response body is not complete JSON' : String(error);
+}
+
 /** Sends one request. The timeout covers the response body too. */
 async function sendRequest(
   fetch: Services['fetch'],
@@ -38,11 +43,16 @@ async function sendRequest(
     if (response.status !== 204 && !contentType?.startsWith('application/json')) {
       throw new TypeError(`response has Content-Type "${contentType}", expected application/json`);
     }
-    return { status: response.status, text: await response.text() };
+    const text = await response.text();
+    if (response.status !== 204) {
+      // On Android, expo/fetch resolves with a truncated body when the connection drops.
+      JSON.parse(text);
+    }
+    return { status: response.status, text };
   } catch (error) {
     throw controller.signal.aborted
       ? new RequestError('timeout', `no response within ${REQUEST_TIMEOUT_MS} ms`)
-      : new RequestError('offline', String(error));
+      : new RequestError('offline', describeNetworkFailure(error));
   } finally {
     clearTimeout(timeout);
   }

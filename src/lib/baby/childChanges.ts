@@ -1,7 +1,7 @@
 import type { Country } from '@shared/profile';
-import { NIL, v5 as createNameBasedUuid } from 'uuid';
 
 import type { CalendarDate } from '../dates';
+import { deriveRecordId } from '../sync/deriveRecordId';
 import { listEntities, type RecordChange, type RecordSnapshot } from '../sync/records';
 import { selectVisits } from '../visits/visit';
 import type { Birth, Child } from './births';
@@ -36,7 +36,7 @@ export function planChildWrites(
 ): RecordChange[] {
   return babies.map(({ id, birthOrder, name }) => ({
     type: 'child',
-    id: id ?? createNameBasedUuid(`${birthId}/${birthOrder}`, NIL),
+    id: id ?? deriveRecordId(`${birthId}/${birthOrder}`),
     data: { birthId, birthOrder, birthDate, country, name: name.trim() || null },
   }));
 }

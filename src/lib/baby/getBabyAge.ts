@@ -6,7 +6,7 @@ const MIN_DAYS_SHOWN_AS_WEEKS = 14;
 const MIN_MONTHS_SHOWN_AS_MONTHS = 4;
 const MIN_MONTHS_SHOWN_AS_YEARS = 24;
 
-export interface BabyAge {
+interface BabyAge {
   unit: 'days' | 'weeks' | 'months' | 'years';
   /** Completed units. */
   count: number;

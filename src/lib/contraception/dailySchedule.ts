@@ -4,6 +4,7 @@ import type { CalendarDate } from '../dates';
 import { findActivePregnancy } from '../pregnancy/pregnancyState';
 import { deriveRecordId } from '../sync/deriveRecordId';
 import {
+  getSettings,
   listEntities,
   type Entity,
   type RecordChange,
@@ -27,6 +28,18 @@ export function findDailySchedule(records: RecordSnapshot): DailySchedule | unde
   }
   const method = findCurrentContraception(records)?.method;
   return schedules.find(({ purpose }) => purpose === method);
+}
+
+/** Returns the schedule that has a reminder and a card on Home. The supplement is part of pregnancy tracking. */
+export function findEnabledSchedule(records: RecordSnapshot): DailySchedule | undefined {
+  const schedule = findDailySchedule(records);
+  if (
+    schedule?.purpose === 'supplement' &&
+    !getSettings(records, 'preferences').isTrackingEnabled
+  ) {
+    return undefined;
+  }
+  return schedule?.isReminderEnabled ? schedule : undefined;
 }
 
 export function createScheduleChange(data: RecordData<'dailySchedule'>): RecordChange {

@@ -80,3 +80,18 @@ it('reminds of a renewal 7 days and 1 day before, at 08:00', () => {
     '2027-05-09T08:00:00.000Z',
   ]);
 });
+
+describe('with tracking off', () => {
+  const records = {
+    preferences: [{ isTrackingEnabled: false }],
+    dailySchedule: [PILL_SCHEDULE, SUPPLEMENT_SCHEDULE],
+  };
+
+  it('keeps the pill reminder', () => {
+    expect(deriveFrom({ ...records, contraception: [PILL] })).toHaveLength(1);
+  });
+
+  it('has no supplement reminder', () => {
+    expect(deriveFrom({ ...records, pregnancy: [PREGNANCY] })).toEqual([]);
+  });
+});

@@ -1,13 +1,13 @@
 import { addDays, getLocalDate, getLocalInstant } from '../dates';
 import { MORNING_REMINDER_TIME, type Reminder, type ReminderSources } from '../reminders/reminder';
-import { findDailySchedule, isTakenOn } from './dailySchedule';
+import { findEnabledSchedule, isTakenOn } from './dailySchedule';
 import { findCurrentContraception, RENEWAL_NOTICE_DAYS } from './methods';
 
 type Sources = Pick<ReminderSources, 'records' | 'now'>;
 
 function deriveDailyReminders({ records, now }: Sources): Reminder[] {
-  const schedule = findDailySchedule(records);
-  if (!schedule?.isReminderEnabled) {
+  const schedule = findEnabledSchedule(records);
+  if (!schedule) {
     return [];
   }
   const { purpose, time } = schedule;

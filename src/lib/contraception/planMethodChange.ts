@@ -13,7 +13,7 @@ export interface MethodDraft {
   time: string;
 }
 
-export type RenewalDateError = 'required' | 'tooFar';
+type RenewalDateError = 'required' | 'tooFar';
 
 /** No injection lasts beyond about four months, and no implant or IUD beyond twelve years. */
 function getMaxRenewalMonths(method: ContraceptiveMethod): number {

@@ -36,9 +36,20 @@ export function sortPeriods<Entry extends Period>(entries: readonly Entry[]): En
   );
 }
 
+/** Two offline devices can each log the same period, so one that starts within another is dropped. */
+export function listDistinctPeriods(entries: readonly Period[]): Period[] {
+  const periods: Period[] = [];
+  for (const entry of sortPeriods(entries)) {
+    const previous = periods.at(-1);
+    if (!previous || entry.startDate > (previous.endDate ?? previous.startDate)) {
+      periods.push(entry);
+    }
+  }
+  return periods;
+}
+
 function listGaps(entries: readonly Period[]): Gap[] {
-  // Two devices can each log the same period offline.
-  const startDates = [...new Set(entries.map((entry) => entry.startDate))].sort();
+  const startDates = listDistinctPeriods(entries).map((period) => period.startDate);
   return startDates.flatMap((startDate, index) => {
     const nextStartDate = startDates[index + 1];
     return nextStartDate

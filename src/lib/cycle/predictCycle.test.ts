@@ -67,6 +67,15 @@ describe('cycle length', () => {
   });
 });
 
+it('counts overlapping entries from two devices as one period', () => {
+  const entries = [...buildCycleHistory([50, 52]), buildCycleEntry('2027-03-02')];
+
+  expect(predictCycle(buildInput({ entries }))).toMatchObject({
+    lastPeriodStart: '2027-03-01',
+    cycleLength: 51,
+  });
+});
+
 describe('unusual gaps', () => {
   it('reports a possible missed entry for cycles of 28, 56 and 28 days', () => {
     expect(predictFromCycles([28, 56, 28]).missedEntryGap).toMatchObject({ dayCount: 56 });

@@ -2,8 +2,8 @@ import { addDays, countDaysBetween, type CalendarDate } from '../dates';
 import type { RecordData } from '../sync/records';
 import {
   analyzeCycles,
+  listDistinctPeriods,
   RECENT_CYCLE_COUNT,
-  sortPeriods,
   type CycleAnalysis,
   type Period,
 } from './analyzeCycles';
@@ -15,7 +15,7 @@ const MAX_DAYS_SINCE_LAST_START = 90;
 const RANGE_CYCLE_COUNT = 6;
 const MIN_RANGE_MARGIN_DAYS = 2;
 
-export interface CycleInput {
+interface CycleInput {
   entries: readonly Period[];
   settings: Pick<RecordData<'cycleSettings'>, 'avgCycleLength' | 'avgPeriodLength'>;
   today: CalendarDate;
@@ -50,7 +50,7 @@ function selectCurrentPeriods({ entries, today, pregnancies = [] }: CycleInput):
       .map((pregnancy) => pregnancy.endedDate ?? pregnancy.lmpDate)
       .sort()
       .at(-1) ?? '';
-  return sortPeriods(
+  return listDistinctPeriods(
     entries.filter(({ startDate }) => startDate > lastPregnancyEnd && startDate <= today),
   );
 }

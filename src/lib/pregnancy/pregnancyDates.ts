@@ -12,8 +12,8 @@ const TRIMESTERS = [
 
 export const LATE_TERM_WEEKS = 41;
 
-export type TrimesterName = (typeof TRIMESTERS)[number]['name'];
-export type LmpDateError = 'future' | 'tooOld';
+type TrimesterName = (typeof TRIMESTERS)[number]['name'];
+type LmpDateError = 'future' | 'tooOld';
 
 export function getDueDate(lmpDate: CalendarDate): CalendarDate {
   return addDays(lmpDate, PREGNANCY_DAYS);

@@ -43,7 +43,7 @@ export function listMergedPregnancyIds(
 }
 
 /** A merged duplicate has no `endedDate`, so it never counts as a pregnancy that ended. */
-function hasEnded(pregnancy: Pregnancy): pregnancy is EndedPregnancy {
+export function hasEnded(pregnancy: Pregnancy): pregnancy is EndedPregnancy {
   return pregnancy.status === 'ended' && pregnancy.endedDate !== null;
 }
 
@@ -56,7 +56,12 @@ export function findLastEndedPregnancy(
   }
   return pregnancies
     .filter(hasEnded)
-    .sort((first, second) => first.endedDate.localeCompare(second.endedDate))
+    .sort(
+      (first, second) =>
+        first.endedDate.localeCompare(second.endedDate) ||
+        first.lmpDate.localeCompare(second.lmpDate) ||
+        first.id.localeCompare(second.id),
+    )
     .at(-1);
 }
 

@@ -22,7 +22,7 @@ const WEEKS_BY_FOOD = [
 
 export type Food = (typeof WEEKS_BY_FOOD)[number][0];
 
-export interface GuideWeek {
+interface GuideWeek {
   week: (typeof WEEKS_BY_FOOD)[number][1][number];
   food: Food;
 }

@@ -23,7 +23,9 @@ it('puts nothing about the reminder into the notification', () => {
 });
 
 it('skips a reminder whose time has passed', () => {
-  expect(planNotifications([buildReminder({ fireAt: CONTEXT.now })], CONTEXT)).toEqual([]);
+  expect(
+    planNotifications([buildReminder({ fireAt: CONTEXT.now })], CONTEXT).notifications,
+  ).toEqual([]);
 });
 
 it('gives a daily reminder one slot and the earliest others the rest', () => {
@@ -32,7 +34,7 @@ it('gives a daily reminder one slot and the earliest others the rest', () => {
   );
   const daily = buildReminder({ key: 'daily', repeatsDaily: true });
 
-  const notifications = planNotifications([daily, ...visits], CONTEXT);
+  const { notifications } = planNotifications([daily, ...visits], CONTEXT);
 
   expect(notifications.map(({ fireAt }) => fireAt)).toEqual(
     [daily, ...visits.slice(0, MAX_SCHEDULED_REMINDERS - 1)].map(({ fireAt }) => fireAt),

@@ -1,5 +1,5 @@
-import { getReminderId } from './getReminderId';
 import { planReminderRecords } from './planReminderRecords';
+import { getReminderId } from './reminderIds';
 
 const REMINDER = {
   key: 'period/2027-03-29',

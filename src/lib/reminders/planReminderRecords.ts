@@ -1,6 +1,6 @@
 import type { Entity, RecordChange } from '../sync/records';
-import { getReminderId } from './getReminderId';
 import type { Reminder } from './reminder';
+import { getReminderId } from './reminderIds';
 
 /**
  * Returns the changes that make the synced reminder records mirror `reminders`. An existing

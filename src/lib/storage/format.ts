@@ -1,5 +1,5 @@
 /** Converts the value stored under `key` from one format version to the next. */
-export type Migration = (key: string, value: unknown) => unknown;
+type Migration = (key: string, value: unknown) => unknown;
 
 /** The migration at index N converts version N + 1 to N + 2. Append one for each format change. */
 const MIGRATIONS: Migration[] = [];

@@ -45,3 +45,19 @@ export function mergeUploadResults(
     ];
   });
 }
+
+/** True when the server sent a version older than one that it acknowledged, as after a restore. */
+export function containsOutdatedVersion(
+  snapshot: RecordSnapshot,
+  downloaded: Schemas['ServerRecord'][],
+): boolean {
+  return downloaded.some((record) => {
+    const local = findLocalRecord(snapshot, record);
+    // An older `healthCard` can win a conflict, since the server compares the codes.
+    return (
+      record.type !== 'healthCard' &&
+      local?.syncState === 'synced' &&
+      record.updatedAt < local.updatedAt
+    );
+  });
+}

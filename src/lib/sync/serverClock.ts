@@ -1,6 +1,8 @@
 import { MINUTE_MS } from '@shared/time';
 
 const CLOCK_TOLERANCE_MS = 30 * MINUTE_MS;
+/** A phone that lost power can restart at its factory date. Without a sync, only this limit detects it. */
+const EARLIEST_PLAUSIBLE_TIME = new Date('2025-01-01T00:00:00Z');
 
 export interface ServerClockSample {
   /** The server's time at the last sync, in epoch milliseconds. */
@@ -20,10 +22,8 @@ export function estimateServerTime(sample: ServerClockSample, deviceTime: Date):
 }
 
 export function isDeviceClockWrong(sample: ServerClockSample, deviceTime: Date): boolean {
-  return (
-    Math.abs(estimateServerTime(sample, deviceTime).getTime() - deviceTime.getTime()) >
-    CLOCK_TOLERANCE_MS
-  );
+  const differenceMs = estimateServerTime(sample, deviceTime).getTime() - deviceTime.getTime();
+  return deviceTime < EARLIEST_PLAUSIBLE_TIME || Math.abs(differenceMs) > CLOCK_TOLERANCE_MS;
 }
 
 /** Returns an `updatedAt` above that of the edited version, so that the edit wins over it. */

@@ -3,7 +3,11 @@ import { MAX_UPLOAD_BATCH_SIZE } from '@shared/records';
 import type { Schemas } from '@/types/models';
 
 import { readData, type ApiClient } from '../api/client';
-import { mergeDownloadedRecords, mergeUploadResults } from './mergeRecords';
+import {
+  containsOutdatedVersion,
+  mergeDownloadedRecords,
+  mergeUploadResults,
+} from './mergeRecords';
 import { listLocalRecords, type LocalRecord, type RecordSnapshot } from './records';
 
 /** The device's side of a sync. */
@@ -42,9 +46,21 @@ async function uploadPendingRecords(api: ApiClient, replica: Replica): Promise<v
   }
 }
 
+/** Another device's uploads can move a restored server's cursor past this one's, so versions count too. */
+function isFromRestoredBackup(
+  page: { cursor: number; records: Schemas['ServerRecord'][] },
+  replica: Replica,
+): boolean {
+  const cursor = replica.getCursor();
+  return (
+    page.cursor < cursor ||
+    (cursor > 0 && containsOutdatedVersion(replica.getSnapshot(), page.records))
+  );
+}
+
 /**
  * Uploads pending records, then downloads changes. With nothing to do, it makes one request.
- * A server cursor below the device's means a restored backup: the device then uploads everything.
+ * When the server was restored from a backup, the device uploads everything.
  */
 export async function syncRecords(api: ApiClient, replica: Replica): Promise<SyncSummary> {
   while (true) {
@@ -52,7 +68,7 @@ export async function syncRecords(api: ApiClient, replica: Replica): Promise<Syn
 
     const cursor = replica.getCursor();
     const page = await readData(api.GET('/records', { params: { query: { cursor } } }));
-    if (page.cursor < cursor) {
+    if (isFromRestoredBackup(page, replica)) {
       await replica.resetSync();
       continue;
     }

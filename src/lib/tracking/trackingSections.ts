@@ -2,7 +2,7 @@ import type { AgeBand } from '@shared/profile';
 
 import { findFeaturedBirth, listBirths } from '../baby/births';
 import type { CalendarDate } from '../dates';
-import { findActivePregnancy } from '../pregnancy/pregnancyState';
+import { findActivePregnancy, hasRecentLoss } from '../pregnancy/pregnancyState';
 import { listEntities, type RecordSnapshot } from '../sync/records';
 
 const TRACKING_SECTIONS = ['cycle', 'pregnancy', 'baby'] as const;
@@ -51,4 +51,12 @@ export function getTrackingSections({
     ),
     selectedSection,
   };
+}
+
+/** Under 15 and after a loss, a link to the baby tracker shows only when she has a child. */
+export function isBabyLinkOffered(records: RecordSnapshot, ageBand: AgeBand): boolean {
+  if (listBirths(records).length > 0) {
+    return true;
+  }
+  return ageBand !== '<15' && !hasRecentLoss(listEntities(records, 'pregnancy'));
 }

@@ -2,12 +2,12 @@ import type { Entity, RecordData } from '../sync/records';
 
 export type Visit = Entity<'visit'>;
 export type VisitKind = Visit['kind'];
-export type VisitDetails = Omit<RecordData<'visit'>, 'kind'>;
+type VisitDetails = Omit<RecordData<'visit'>, 'kind'>;
 
 /** Identifies a series of visits. `ownerId` is the id of a pregnancy, a birth or a child, by `kind`. */
 export type VisitScope = { kind: VisitKind; ownerId: string };
 
-export function getOwnerId(visit: Visit): string {
+function getOwnerId(visit: Visit): string {
   switch (visit.kind) {
     case 'prenatal':
       return visit.pregnancyId;
@@ -33,7 +33,7 @@ export function createVisitData(
 }
 
 /** Returns a copy, earliest first, in the same order on every device. */
-export function sortVisits(visits: readonly Visit[]): Visit[] {
+function sortVisits(visits: readonly Visit[]): Visit[] {
   return [...visits].sort(
     (first, second) =>
       Date.parse(first.dateTime) - Date.parse(second.dateTime) || first.id.localeCompare(second.id),

@@ -24,7 +24,7 @@ export interface VisitDraft {
   done: boolean;
 }
 
-export type VisitDateError = 'beforeStart' | 'doneInFuture' | 'tooFar';
+type VisitDateError = 'beforeStart' | 'doneInFuture' | 'tooFar';
 
 /** Without `entry`, the draft is an additional visit. A new visit takes the previous one's place. */
 export function createVisitDraft(

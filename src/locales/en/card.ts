@@ -11,7 +11,13 @@ export const card: typeof fr.card = {
   selfReported: '{{bloodGroup}} (self-reported)',
   noBloodGroup: 'Not given',
   noVisit: 'None recorded',
-  addBloodGroup: 'Add my blood group',
+  bloodGroup: {
+    add: 'Add my blood group',
+    edit: 'Correct my blood group',
+    title: 'My blood group',
+    question: 'Do you know it?',
+    message: 'Look in your health booklet or on a lab result.',
+  },
   share: {
     inactive: {
       title: 'At a consultation?',

@@ -83,7 +83,7 @@ export const cycle: typeof fr.cycle = {
     fertile: { legend: 'Fertile', description: 'fertile day' },
     ovulation: { legend: 'Ovulation', description: 'fertile day, ovulation' },
   },
-  hygiene: { title: 'Period hygiene', subtitle: 'Simple tips' },
+  hygiene: { title: 'Period hygiene', subtitle: 'Read it even without signal' },
   flows: { light: 'Light', medium: 'Medium', heavy: 'Heavy' },
   symptoms: {
     cramps: 'Cramps',

@@ -10,7 +10,12 @@ export const home: typeof fr.home = {
   me: {
     card: 'My health card',
     cardHint: 'To show at the health centre',
-    pregnancy: 'Pregnancy and baby',
+    pregnancy: 'Pregnancy tracker',
+    baby: 'Baby tracker',
+  },
+  trackingOptOut: {
+    action: 'I have nothing to track',
+    done: 'Tracking is hidden. You can find it again under “Me”.',
   },
   trackingTitle: 'My tracking',
 };

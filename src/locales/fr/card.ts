@@ -13,7 +13,13 @@ export const card = {
   selfReported: '{{bloodGroup}} (déclaré)',
   noBloodGroup: 'Non indiqué',
   noVisit: 'Aucune notée',
-  addBloodGroup: 'Ajouter mon groupe sanguin',
+  bloodGroup: {
+    add: 'Ajouter mon groupe sanguin',
+    edit: 'Corriger mon groupe sanguin',
+    title: 'Mon groupe sanguin',
+    question: 'Le connaissez-vous ?',
+    message: 'Regardez sur votre carnet de santé ou sur un résultat d’analyse.',
+  },
   share: {
     inactive: {
       title: 'En consultation ?',

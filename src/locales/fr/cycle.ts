@@ -82,7 +82,7 @@ export const cycle = {
     fertile: { legend: 'Fertile', description: 'jour fertile' },
     ovulation: { legend: 'Ovulation', description: 'jour fertile, ovulation' },
   },
-  hygiene: { title: 'Hygiène des règles', subtitle: 'Des conseils simples' },
+  hygiene: { title: 'Hygiène des règles', subtitle: 'Se lit même sans réseau' },
   flows: { light: 'Léger', medium: 'Moyen', heavy: 'Abondant' },
   symptoms: {
     cramps: 'Mal au ventre',

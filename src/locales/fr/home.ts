@@ -8,7 +8,12 @@ export const home = {
   me: {
     card: 'Ma carte de santé',
     cardHint: 'À montrer au centre de santé',
-    pregnancy: 'Grossesse et bébé',
+    pregnancy: 'Suivi de grossesse',
+    baby: 'Suivi de bébé',
+  },
+  trackingOptOut: {
+    action: 'Je n’ai rien à suivre',
+    done: 'Suivi masqué. Vous le retrouverez dans « Moi ».',
   },
   trackingTitle: 'Mon suivi',
 };

@@ -1,7 +1,7 @@
 import type { StoredValue } from '@/stores/valueStore';
 
 /** It omits the sign: Home shows the alert, and relatives may see Home. */
-export interface DangerAlert {
+interface DangerAlert {
   raisedAt: string;
 }
 

@@ -5,6 +5,7 @@ import { describe, expect, it } from 'vitest';
 import { CARD_CODE, createCardFactories, OTHER_CARD_CODE } from '../../../test/cardFactories.ts';
 import { buildMutation, uploadMutations } from '../../../test/recordFactories.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';
+import { SINGLETON_RECORD_ID } from '../../shared/records.ts';
 import { LOOKUPS_PER_PROFESSIONAL } from './routes.ts';
 
 const server = setUpTestServer();
@@ -44,6 +45,16 @@ describe('summary', () => {
       dueDate: '2027-07-09',
       lastVisitAt: '2027-02-19T09:00:00.000Z',
     });
+  });
+
+  it('contains the blood group of a member without a pregnancy', async () => {
+    const { member, professional } = await createSharedCard();
+    await uploadMutations(
+      member,
+      buildMutation({ type: 'healthProfile', id: SINGLETON_RECORD_ID, data: { bloodGroup: 'B-' } }),
+    );
+
+    expect((await lookUpCard(professional)).body.bloodGroup).toBe('B-');
   });
 
   it("ignores another member's records", async () => {

@@ -5,6 +5,7 @@ import { buildCardSummary, type CardSummary } from '../../shared/cardSummary.ts'
 import { getUser } from '../account/service.ts';
 import { createBookingError } from '../booking/errors.ts';
 import { findProfessionalProfile } from '../booking/professionals.ts';
+import { CARD_DATA_SCHEMAS } from '../records/data/card.ts';
 import { PREGNANCY_DATA_SCHEMAS } from '../records/data/pregnancy.ts';
 import { records } from '../records/tables.ts';
 import { recordAccess } from './accesses.ts';
@@ -19,7 +20,7 @@ async function readCardSummary(db: Queryable, memberId: string): Promise<CardSum
     .where(
       and(
         eq(records.userId, memberId),
-        inArray(records.type, ['pregnancy', 'visit']),
+        inArray(records.type, ['pregnancy', 'visit', 'healthProfile']),
         isNotNull(records.data),
       ),
     );
@@ -29,7 +30,10 @@ async function readCardSummary(db: Queryable, memberId: string): Promise<CardSum
   const visits = rows
     .filter(({ type }) => type === 'visit')
     .map(({ data }) => PREGNANCY_DATA_SCHEMAS.visit.parse(data));
-  return buildCardSummary(pregnancies, visits);
+  const [healthProfile] = rows
+    .filter(({ type }) => type === 'healthProfile')
+    .map(({ data }) => CARD_DATA_SCHEMAS.healthProfile.parse(data));
+  return buildCardSummary(pregnancies, visits, healthProfile);
 }
 
 /** The access is stored before the summary is read, so no summary leaves without a list entry. */

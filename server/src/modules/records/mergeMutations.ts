@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { resolveCardConflict } from './data/card.ts';
 import { serializeRecord } from './download.ts';
+import { consumesQuota, MAX_ROWS_PER_USER } from './quota.ts';
 import type { MutationResult, RecordMutation } from './schemas.ts';
 import type { RecordMutationRow, RecordRow } from './tables.ts';
 import { validateMutation } from './validateMutation.ts';
@@ -10,6 +11,7 @@ interface MergeInput {
   userId: string;
   revision: number;
   now: Date;
+  isQuotaReached: boolean;
   mutations: RecordMutation[];
   storedRecords: RecordRow[];
   storedMutations: RecordMutationRow[];
@@ -20,6 +22,8 @@ interface MergeOutput {
   results: MutationResult[];
   changedRecords: RecordRow[];
   newMutations: RecordMutationRow[];
+  /** The applied and superseded mutations, without retries. */
+  acceptedMutations: RecordMutation[];
 }
 
 function getRecordKey({ type, id }: { type: string; id: string }): string {
@@ -60,6 +64,7 @@ export function mergeMutations(input: MergeInput): MergeOutput {
     input.storedMutations.map((row) => [row.mutationId, row.status]),
   );
   const newMutations: RecordMutationRow[] = [];
+  const acceptedMutations: RecordMutation[] = [];
   const results: MutationResult[] = [];
   let { revision } = input;
 
@@ -76,6 +81,11 @@ export function mergeMutations(input: MergeInput): MergeOutput {
     const validation = validateMutation(mutation);
     if (!validation.isValid) {
       results.push({ mutationId, status: 'rejected', reason: validation.reason });
+      continue;
+    }
+    if (input.isQuotaReached && consumesQuota(mutation, stored)) {
+      const reason = `account has reached its quota of ${MAX_ROWS_PER_USER} rows`;
+      results.push({ mutationId, status: 'rejected', reason });
       continue;
     }
 
@@ -98,9 +108,10 @@ export function mergeMutations(input: MergeInput): MergeOutput {
     }
     statusByMutationId.set(mutationId, status);
     newMutations.push({ userId, mutationId, status, createdAt: now });
+    acceptedMutations.push(mutation);
     results.push(describeResult(mutation, status, recordsByKey.get(key)));
   }
 
   const changedRecords = [...recordsByKey.values()].filter((row) => row.revision > input.revision);
-  return { revision, results, changedRecords, newMutations };
+  return { revision, results, changedRecords, newMutations, acceptedMutations };
 }

@@ -6,6 +6,7 @@ import { addMilliseconds, DAY_MS } from '../../shared/time.ts';
 import { users } from '../account/tables.ts';
 import { registerCardCodes } from '../card/codes.ts';
 import { mergeMutations } from './mergeMutations.ts';
+import { hasReachedQuota } from './quota.ts';
 import type { RecordMutation, UploadResult } from './schemas.ts';
 import { recordMutations, records, type RecordRow } from './tables.ts';
 
@@ -59,6 +60,7 @@ export function uploadRecords(
       userId,
       revision,
       now: clock.now(),
+      isQuotaReached: await hasReachedQuota(transaction, userId),
       mutations,
       storedRecords,
       storedMutations,
@@ -74,7 +76,7 @@ export function uploadRecords(
         .set({ recordsRevision: merged.revision })
         .where(eq(users.id, userId));
     }
-    await registerCardCodes(transaction, userId, mutations);
+    await registerCardCodes(transaction, userId, merged.acceptedMutations);
     return { results: merged.results, previousCursor: revision, cursor: merged.revision };
   });
 }

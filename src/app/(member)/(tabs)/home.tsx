@@ -36,9 +36,9 @@ export default function HomeScreen(): ReactElement {
       <DeviceNotices />
       <BookingAlerts />
       <DueReminders />
-      {isTrackingEnabled && <TrackingCards />}
+      {isTrackingEnabled ? <TrackingCards /> : <ShortcutCards />}
       <DailyCareCards />
-      {isTrackingEnabled ? <ShortcutTiles /> : <ShortcutCards />}
+      {isTrackingEnabled && <ShortcutTiles />}
       <NextBookingCard />
       <NextReminderCard />
     </Screen>

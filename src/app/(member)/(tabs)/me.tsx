@@ -3,20 +3,22 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RowCard } from '@/components/Card';
-import { IconCircle } from '@/components/Icon';
 import { PhoneMessage } from '@/components/illustrations/PhoneMessage';
 import { ListRow } from '@/components/ListRow';
 import { MemberTabHeader } from '@/components/MemberTabHeader';
 import { Screen } from '@/components/Screen';
+import { LinkRow } from '@/components/settings/LinkRow';
 import { SettingsMenu } from '@/components/settings/SettingsMenu';
-import { useSettings } from '@/hooks/useRecords';
+import { useProfile } from '@/hooks/useProfile';
+import { useRecordSnapshot } from '@/hooks/useRecords';
+import { isBabyLinkOffered } from '@/lib/tracking/trackingSections';
 import { useAccount } from '@/providers/AccountProvider';
 
 export default function MeScreen(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const { isGuest } = useAccount();
-  const { isTrackingEnabled } = useSettings('preferences');
+  const hasBabyLink = isBabyLinkOffered(useRecordSnapshot(), useProfile().ageBand);
   return (
     <Screen header={<MemberTabHeader title={t('common.tabs.me')} />}>
       {isGuest && (
@@ -31,29 +33,33 @@ export default function MeScreen(): ReactElement {
         </RowCard>
       )}
       <RowCard>
-        <ListRow
-          leading={<IconCircle name="credit-card" />}
+        <LinkRow
+          icon="credit-card"
           title={t('home.me.card')}
           subtitle={t('home.me.cardHint')}
-          onPress={() => router.push('/card')}
+          href="/card"
         />
-        <ListRow
-          leading={<IconCircle name="shield" accent="assistant" />}
+        <LinkRow
+          icon="shield"
+          accent="assistant"
           title={t('contraception.title')}
-          onPress={() => router.push('/contraception')}
+          href="/contraception"
         />
-        {isTrackingEnabled && (
-          <ListRow
-            leading={<IconCircle name="heart" accent="pregnancy" />}
-            title={t('home.me.pregnancy')}
-            onPress={() => router.navigate('/tracking?section=pregnancy')}
+        <LinkRow
+          icon="heart"
+          accent="pregnancy"
+          title={t('home.me.pregnancy')}
+          href="/tracking?section=pregnancy"
+        />
+        {hasBabyLink && (
+          <LinkRow
+            icon="smile"
+            accent="period"
+            title={t('home.me.baby')}
+            href="/tracking?section=baby"
           />
         )}
-        <ListRow
-          leading={<IconCircle name="bell" accent="warning" />}
-          title={t('reminders.title')}
-          onPress={() => router.push('/reminders')}
-        />
+        <LinkRow icon="bell" accent="warning" title={t('reminders.title')} href="/reminders" />
       </RowCard>
       <SettingsMenu />
     </Screen>

@@ -11,14 +11,15 @@ import { BackHeader } from '@/components/Header';
 import { PillPack } from '@/components/illustrations/contraception/PillPack';
 import { Screen } from '@/components/Screen';
 import { StatusView } from '@/components/StatusView';
-import { useRecords, useRecordSnapshot } from '@/hooks/useRecords';
+import { TrackingOffNotice } from '@/components/tracking/TrackingOffNotice';
+import { useActivePregnancy } from '@/hooks/pregnancy/useActivePregnancy';
+import { useRecordSnapshot } from '@/hooks/useRecords';
 import { findCurrentContraception } from '@/lib/contraception/methods';
-import { findActivePregnancy } from '@/lib/pregnancy/pregnancyState';
 
 function NoMethod(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  const isPregnant = Boolean(findActivePregnancy(useRecords('pregnancy')));
+  const isPregnant = useActivePregnancy() !== undefined;
   const state = isPregnant ? 'pregnant' : 'empty';
   return (
     <>
@@ -41,7 +42,12 @@ function NoMethod(): ReactElement {
           />
         </StatusView>
       </Card>
-      {isPregnant && <SupplementCard />}
+      {isPregnant && (
+        <>
+          <TrackingOffNotice />
+          <SupplementCard />
+        </>
+      )}
     </>
   );
 }

@@ -12,6 +12,7 @@ import { CalendarPage } from '@/components/illustrations/CalendarPage';
 import { ListRow } from '@/components/ListRow';
 import { ScreenFrame } from '@/components/Screen';
 import { StatusView } from '@/components/StatusView';
+import { RejectedRecordTag } from '@/components/sync/RejectedRecordTag';
 import { Tag } from '@/components/Tag';
 import { useCycleOverview } from '@/hooks/cycle/useCycleOverview';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
@@ -62,7 +63,9 @@ function EntryCard({
         title={formatFullDate(startDate)}
         subtitle={`${duration} · ${t(`cycle.flows.${flow}`)}`}
         onPress={() => router.push({ pathname: '/cycle/period', params: { id } })}
-      />
+      >
+        <RejectedRecordTag type="cycleEntry" ids={[id]} />
+      </ListRow>
     </RowCard>
   );
 }

@@ -8,10 +8,8 @@ import { Card } from '@/components/Card';
 import { ChoiceGroup, MultipleChoiceGroup } from '@/components/Chip';
 import { DateField } from '@/components/DateField';
 import { Dialog } from '@/components/Dialog';
-import { DiscardGuard } from '@/components/DiscardGuard';
-import { FieldError, FormField } from '@/components/FormField';
-import { BackHeader } from '@/components/Header';
-import { Screen } from '@/components/Screen';
+import { FormField } from '@/components/FormField';
+import { FormScreen } from '@/components/tracking/FormScreen';
 import { usePeriodForm, type PeriodFormParams } from '@/hooks/cycle/usePeriodForm';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import type { PeriodError } from '@/lib/cycle/validatePeriod';
@@ -33,10 +31,10 @@ export default function PeriodScreen(): ReactElement {
   const { t } = useTranslation();
   const { formatDay } = useDateFormatter();
   const form = usePeriodForm(useLocalSearchParams<PeriodFormParams>());
-  const { draft, entry, error, extensionOffer, updateDraft } = form;
+  const { draft, entry, extensionOffer, updateDraft } = form;
 
   function getFieldError(field: PeriodError['field']): string | undefined {
-    return error?.field === field ? t(`cycle.form.errors.${error.code}`) : undefined;
+    return form.invalidField === field ? form.errorMessage : undefined;
   }
 
   function getDurationHint(): string | undefined {
@@ -51,22 +49,7 @@ export default function PeriodScreen(): ReactElement {
   }
 
   return (
-    <Screen
-      header={<BackHeader title={t('cycle.form.title')} />}
-      footer={
-        <>
-          {error && <FieldError message={t('common.checkForm')} />}
-          <Button
-            accent="period"
-            icon="check"
-            label={t('common.save')}
-            isLoading={form.saving.isPending}
-            isDisabled={form.isFinished}
-            onPress={form.submitDraft}
-          />
-        </>
-      }
-    >
+    <FormScreen title={t('cycle.form.title')} accent="period" form={form}>
       <Card>
         <DateField
           label={t('cycle.form.startDate')}
@@ -121,7 +104,7 @@ export default function PeriodScreen(): ReactElement {
           accent="danger"
           icon="trash-2"
           label={t('cycle.form.delete')}
-          onPress={() => form.deletion.run(entry)}
+          onPress={() => form.deleteEntry(entry)}
         />
       )}
       {extensionOffer && (
@@ -132,19 +115,18 @@ export default function PeriodScreen(): ReactElement {
             {
               label: t('cycle.extension.extend'),
               accent: 'period',
-              onPress: () => form.saving.run(extensionOffer),
+              onPress: () => form.answerExtensionOffer(extensionOffer),
             },
             {
               label: t('cycle.extension.keepSeparate'),
               accent: 'period',
               variant: 'tonal',
-              onPress: () => form.saving.run(draft),
+              onPress: () => form.answerExtensionOffer(draft),
             },
           ]}
           onDismiss={form.dismissExtensionOffer}
         />
       )}
-      <DiscardGuard hasChanges={form.hasChanges} isFinished={form.isFinished} />
-    </Screen>
+    </FormScreen>
   );
 }

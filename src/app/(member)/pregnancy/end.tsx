@@ -4,23 +4,29 @@ import { EndingForm } from '@/components/pregnancy/EndingForm';
 import { OutcomeScreen } from '@/components/pregnancy/OutcomeScreen';
 import { BackRedirect } from '@/components/tracking/BackRedirect';
 import { useRecords } from '@/hooks/useRecords';
-import { findActivePregnancy, findLastEndedPregnancy } from '@/lib/pregnancy/pregnancyState';
+import {
+  findActivePregnancy,
+  findLastEndedPregnancy,
+  hasEnded,
+} from '@/lib/pregnancy/pregnancyState';
 
 /** Shows the form while the pregnancy is active, then its outcome. Undoing the ending closes it. */
 export default function PregnancyEndScreen(): ReactElement {
   const pregnancies = useRecords('pregnancy');
-  const activePregnancy = findActivePregnancy(pregnancies);
-  const endedPregnancy = findLastEndedPregnancy(pregnancies);
+  const [pregnancyId] = useState(
+    () => (findActivePregnancy(pregnancies) ?? findLastEndedPregnancy(pregnancies))?.id,
+  );
   const [hasShownOutcome, setHasShownOutcome] = useState(false);
-  if (endedPregnancy && !hasShownOutcome) {
-    setHasShownOutcome(true);
-  }
+  const pregnancy = pregnancies.find(({ id }) => id === pregnancyId);
 
-  if (endedPregnancy) {
-    return <OutcomeScreen pregnancy={endedPregnancy} />;
+  if (pregnancy && hasEnded(pregnancy)) {
+    if (!hasShownOutcome) {
+      setHasShownOutcome(true);
+    }
+    return <OutcomeScreen pregnancy={pregnancy} />;
   }
-  return activePregnancy && !hasShownOutcome ? (
-    <EndingForm pregnancy={activePregnancy} />
+  return pregnancy?.status === 'active' && !hasShownOutcome ? (
+    <EndingForm pregnancy={pregnancy} />
   ) : (
     <BackRedirect />
   );

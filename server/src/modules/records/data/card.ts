@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { instantSchema } from '../../../http/schemas.ts';
 import { CARD_CODE_PATTERN } from '../../../shared/cardCode.ts';
+import { BLOOD_GROUPS } from '../../../shared/pregnancy.ts';
 
 export const cardCodeSchema = z.string().regex(CARD_CODE_PATTERN);
 
@@ -12,7 +13,11 @@ const healthCardSchema = z.object({
   replacedAt: instantSchema.optional(),
 });
 
-export const CARD_DATA_SCHEMAS = { healthCard: healthCardSchema };
+export const CARD_DATA_SCHEMAS = {
+  healthCard: healthCardSchema,
+  /** Separate from `healthCard`, whose conflicts are decided by the code instead of `updatedAt`. */
+  healthProfile: z.object({ bloodGroup: z.enum(BLOOD_GROUPS).nullable() }),
+};
 
 type HealthCard = z.infer<typeof healthCardSchema>;
 

@@ -21,5 +21,6 @@ export const SINGLETON_RECORD_TYPES: ReadonlySet<string> = new Set([
   'contraception',
   'cycleSettings',
   'healthCard',
+  'healthProfile',
   'preferences',
 ]);
