@@ -140,14 +140,28 @@ test('two people take turns on one phone, and each sees only her own data', asyn
   await expect(device.getText('Jour 1')).toBeVisible();
 });
 
-test('a deep link shows only the lock screen', async ({ device }) => {
+test('a deep link gives a screen reader only the lock screen', async ({ device }) => {
   await signUpWithPinAndPeriod(device);
 
   await device.launchApp('/cycle/history');
 
   await expect(device.getText('Entrez votre code secret')).toBeVisible();
-  const words = (await device.page.locator('body').innerText()).match(/\p{L}+/gu).join(' ');
-  expect(words).toBe('Karité Urgence Entrez votre code secret Code oublié Autre personne');
+  const accessibilityTree = await device.page.locator('body').ariaSnapshot();
+  expect(accessibilityTree).toBe(await device.page.getByRole('main').ariaSnapshot());
+});
+
+test('the lock screen looks the same over any screen', async ({ device }) => {
+  await signUpWithPinAndPeriod(device);
+  async function captureLockScreen(route: string) {
+    await device.launchApp(route);
+    await expect(device.getText('Entrez votre code secret')).toBeVisible();
+    return device.page.screenshot();
+  }
+
+  const homeImage = await captureLockScreen('/');
+  const historyImage = await captureLockScreen('/cycle/history');
+
+  expect(homeImage.equals(historyImage)).toBe(true);
 });
 
 test('a bottom sheet is hidden by the lock and is still open after the PIN', async ({ device }) => {

@@ -22,7 +22,7 @@ function suppressLockedSnackbars(runtime: Runtime): Runtime {
   return { ...runtime, services: { ...services, system: { ...services.system, showSnackbar } } };
 }
 
-/** Shows the lock screen in place of `children`, which stay mounted so that a form keeps its input. */
+/** Shows the lock screen over `children`, which stay mounted so that a form keeps its input. */
 export function LockGate({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const runtime = useRuntime();
@@ -32,6 +32,7 @@ export function LockGate({ children }: { children: ReactNode }): ReactElement {
   const contentRuntime = useMemo(() => suppressLockedSnackbars(runtime), [runtime]);
   // The first frame after a return is drawn before the timeout is checked, so it has to be blank.
   const isCovered = useStore(connection, (state) => hasPin && !state.isForeground);
+  const isConcealed = isLocked || isCovered;
 
   useEffect(() => {
     services.hideFromAppSwitcher().catch(showError);
@@ -53,17 +54,17 @@ export function LockGate({ children }: { children: ReactNode }): ReactElement {
         style={[styles.fill, isLocked && styles.hidden]}
       >
         <RuntimeProvider runtime={contentRuntime}>
-          <IsConcealedContext value={isLocked || isCovered}>{children}</IsConcealedContext>
+          <IsConcealedContext value={isConcealed}>{children}</IsConcealedContext>
         </RuntimeProvider>
       </View>
-      {isLocked && <LockScreen />}
-      {isCovered && !isLocked && <View style={styles.cover} />}
+      {isConcealed && <View style={styles.cover}>{isLocked && <LockScreen />}</View>}
     </View>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
   fill: { flex: 1 },
-  hidden: { display: 'none' },
+  // With `display: 'none'`, iOS would destroy the native views, navigation stacks included.
+  hidden: { opacity: 0, pointerEvents: 'none' },
   cover: { position: 'absolute', inset: 0, backgroundColor: colors.background },
 }));

@@ -65,7 +65,7 @@ export const settings: typeof fr.settings = {
       message: 'The connection dropped that time, but your account did receive it.',
     },
   },
-  switchPerson: { title: 'Switch person', hint: 'To come back, choose “Space {{number}}”.' },
+  switchPerson: { title: 'Switch person', hint: 'To come back, choose “Space\u00a0{{number}}”.' },
   devices: {
     title: 'Signed-in devices',
     message: 'These devices can open your account. Sign out any that are not yours.',
