@@ -11,6 +11,9 @@ import { Sheet } from './Sheet';
 // Metro bundles the source. The worklets of the CommonJS build capture all of react-native.
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
 
+// The test renderer has no native view for the library to look up.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+
 /** Jest has no layout events, so the sheet stays in the state before its opening animation. */
 async function renderSheet() {
   const { runtime } = createTestApp();

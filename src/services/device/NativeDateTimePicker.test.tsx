@@ -1,13 +1,13 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { AppState, Platform } from 'react-native';
 
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: 'InlinePicker',
-  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn(async () => true) },
 }));
 
 const ACTIONS_BY_PLATFORM = {
@@ -55,3 +55,19 @@ it('reports a cancellation', () => {
 
   expect(onCancel).toHaveBeenCalledTimes(1);
 });
+
+if (Platform.OS === 'android') {
+  it('retries a refused dismissal when the app returns to the foreground', async () => {
+    renderPicker();
+    AppState.addEventListener.mockClear();
+    DateTimePickerAndroid.dismiss
+      .mockClear()
+      .mockRejectedValueOnce(new Error('activity is stopped'));
+    screen.unmount();
+    await waitFor(() => expect(AppState.addEventListener).toHaveBeenCalled());
+
+    AppState.addEventListener.mock.lastCall[1]('active');
+
+    expect(DateTimePickerAndroid.dismiss).toHaveBeenCalledTimes(2);
+  });
+}

@@ -1,10 +1,20 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { Button, Modal, Platform, StyleSheet, useColorScheme, View } from 'react-native';
+import { AppState, Button, Modal, Platform, StyleSheet, useColorScheme, View } from 'react-native';
 
 import { DARK_COLORS, LIGHT_COLORS, RADIUS, SPACING } from '@/constants/theme';
 
 import type { DateTimePickerProps } from '../Services';
+
+/** A stopped activity refuses the dismissal, which would leave the dialog above the lock screen. */
+function dismissAndroidDialog(mode: DateTimePickerProps['mode']): void {
+  DateTimePickerAndroid.dismiss(mode).catch(() => {
+    const subscription = AppState.addEventListener('change', () => {
+      subscription.remove();
+      dismissAndroidDialog(mode);
+    });
+  });
+}
 
 function AndroidPicker({
   mode,
@@ -29,7 +39,7 @@ function AndroidPicker({
   });
   useEffect(() => {
     openDialog();
-    return () => void DateTimePickerAndroid.dismiss(mode);
+    return () => dismissAndroidDialog(mode);
   }, [mode]);
   return null;
 }
