@@ -1,4 +1,4 @@
-import { assistant, assistantErrors } from './assistant';
+import { assistant } from './assistant';
 import { baby } from './baby';
 import { booking, bookingErrors } from './booking';
 import { card } from './card';
@@ -45,7 +45,6 @@ export const en = {
   urgentHelp,
   visits,
   errors: {
-    ...assistantErrors,
     ...bookingErrors,
     ...cardLookupErrors,
     ...commonErrors,

@@ -1,4 +1,4 @@
-import { assistant, assistantErrors } from './assistant';
+import { assistant } from './assistant';
 import { baby } from './baby';
 import { booking, bookingErrors } from './booking';
 import { card } from './card';
@@ -46,7 +46,6 @@ export const fr = {
   visits,
   /** Keyed by the API's error codes. */
   errors: {
-    ...assistantErrors,
     ...bookingErrors,
     ...cardLookupErrors,
     ...commonErrors,
