@@ -148,6 +148,9 @@ test('consultation: chat and note', async ({ openDevice, backend, captureScreen 
     memberDevice.getText(t('chat.delivery.failed')),
   );
 
+  await proDevice.launchApp('/day');
+  await captureScreen('pro-day-note-unshared', proDevice.getText(t('pro.day.noteUnshared')));
+  await proDevice.launchApp(`/consultation/${booking.id}`);
   await proDevice.tapControl(t('consultation.note.write'));
   await captureScreen('consultation-note-share', proDevice.getText(t('consultation.note.share')));
   await proDevice.setSwitch('network', 'offline');
@@ -230,4 +233,32 @@ test('consultation: the socket is unreachable', async ({ device, captureScreen }
     'consultation-connection-lost',
     device.getText(device.t('consultation.connection.lost')),
   );
+});
+
+test('consultation: a full outbox', async ({ device, captureScreen }) => {
+  const { t, page } = device;
+  const { booking } = await bookConsultation(device);
+  await enterRoom(device, booking.id);
+  await device.setSwitch('network', 'offline');
+  const outbox = Array.from({ length: 600 }, () => ({
+    id: randomUUID(),
+    bookingId: booking.id,
+    body: 'Bonjour, est-ce que vous recevez mes messages ?',
+    sentAt: booking.start,
+    pending: true,
+  }));
+  await page.evaluate(
+    (messages) =>
+      window.preview.runtime.session
+        .getState()
+        .account.values.setValue({ key: 'roomOutbox' }, messages),
+    outbox,
+  );
+
+  await getComposer(device).fill('Le réseau est faible ici.');
+  await device.tapControl(t('chat.send'));
+  await captureScreen('consultation-outbox-full', device.getText(t('consultation.outboxFull')));
+
+  await page.getByRole('log').evaluate((thread) => (thread.scrollTop = 400));
+  await captureScreen('consultation-scrolled-back', device.getControl(t('chat.showLatest')));
 });

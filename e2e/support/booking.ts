@@ -109,6 +109,17 @@ export async function createConfirmedBooking(backend: Backend, options: BookingO
 
 /** Records that a participant entered the room, without opening it. */
 export async function markJoined(backend: Backend, bookingId: string, role: 'member' | 'pro') {
-  await executeSql(backend, `update bookings set ${role}_joined_at = start where id = $1`, [bookingId]);
+  await executeSql(backend, `update bookings set ${role}_joined_at = start where id = $1`, [
+    bookingId,
+  ]);
   await executeSql(backend, 'update users set bookings_revision = bookings_revision + 1', []);
+}
+
+/** Sets only the status. The operator's command also cancels bookings and removes slots. */
+export function markSuspended(backend: Backend, proId: string) {
+  return executeSql(
+    backend,
+    'update professionals set verified = false, suspended_at = now() where id = $1',
+    [proId],
+  );
 }

@@ -46,6 +46,14 @@ describe('lists', () => {
     expect(screen.queryAllByText('Rejoindre')).toHaveLength(expectedCount);
   });
 
+  it('offers no Join button for a consultation that started the day before', async () => {
+    const start = '2027-03-21T09:00:00Z';
+    await renderDetail(buildBooking({ start, memberJoinedAt: start, proJoinedAt: start }));
+
+    await screen.findByText('Confirmé');
+    expect(screen.queryByText('Rejoindre')).toBeNull();
+  });
+
   it('is readable offline after a restart', async () => {
     const app = await renderWithBookings('/consult', [buildBooking()]);
     await screen.findByText('Confirmé');
@@ -149,6 +157,9 @@ describe('detail', () => {
     [{ state: 'cancelled', reason: 'pro_absent' }, /n’a pas pu venir/],
     [{ state: 'cancelled', reason: 'pro_absent' }, 'Reprendre rendez-vous'],
     [{ state: 'done', note: 'Revenir dans trois mois.' }, 'Revenir dans trois mois.'],
+    [{ state: 'done', professional: null }, 'Ancien soignant'],
+    [{ state: 'declined', professional: null }, /^Ce soignant ne peut pas/],
+    [{ start: '2027-03-21T09:00:00Z' }, /L’heure de ce rendez-vous est passée/],
     [{ state: 'done', memberJoinedAt: START_TIME }, 'Relire la conversation'],
   ])('for %o, shows %s', async (fields, expectedText) => {
     await renderDetail(buildBooking(fields));

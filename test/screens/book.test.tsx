@@ -1,5 +1,11 @@
 import { FakeHttpError } from '@dev/fakes/fakeRouter';
-import { buildBooking, buildSlot, listRequests, MIDWIFE } from '@test/bookingFactories';
+import {
+  buildBooking,
+  buildSlot,
+  listRequests,
+  MIDWIFE,
+  setServerBookings,
+} from '@test/bookingFactories';
 import { createTestApp, renderSignedInApp, START_TIME, tapControl } from '@test/renderApp';
 import { screen, waitFor } from '@testing-library/react-native';
 
@@ -130,6 +136,20 @@ describe('slot sheet', () => {
     await waitFor(() => expect(listRequests(app, 'post', '/bookings')).toHaveLength(2));
     const [first, second] = listRequests(app, 'post', '/bookings');
     expect(second.body).toEqual(first.body);
+  });
+
+  it('confirms a request whose response was lost, after the next sync', async () => {
+    const app = await renderHeldSlot();
+    app.server.setHandler('post', '/bookings', ({ body }) => {
+      setServerBookings(app, [buildBooking({ ...body, state: 'requested' })]);
+      throw new TypeError('connection reset');
+    });
+    await tapControl(SUBMIT_LABEL);
+    await waitFor(() => expect(listRequests(app, 'post', '/bookings')).toHaveLength(1));
+
+    await app.syncNow();
+
+    expect(await screen.findByText('Demande envoyée')).toBeOnTheScreen();
   });
 
   it('releases the hold when she leaves', async () => {

@@ -120,6 +120,17 @@ describe('the chat', () => {
     expect(screen.getAllByText(/^Message \d+$/).length).toBeLessThan(50);
   });
 
+  it('does not join the room while the app is locked', async () => {
+    const { app, echoRoom } = await createRoomApp();
+    await app.runtime.lock.storePin('2580');
+    app.runtime.lock.lockApp();
+
+    await app.renderRoute(ROOM_ROUTE);
+    await app.syncNow();
+
+    expect(echoRoom.urls).toEqual([]);
+  });
+
   it('says when a room that is not open yet will open', async () => {
     const { app } = await createRoomApp({ booking: { start: '2027-03-23T10:30:00.000Z' } });
 

@@ -9,6 +9,8 @@ import {
 import { pickValue, START_TIME, tapControl } from '@test/renderApp';
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { saveDraft } from '@/stores/consultation/drafts';
+
 function renderProApp(route, bookings = []) {
   return renderWithBookings(route, bookings, { role: 'pro' });
 }
@@ -35,6 +37,15 @@ describe('day', () => {
     await renderProApp('/day', bookings);
 
     expect(await screen.findAllByText(/Infections/)).toHaveLength(12);
+  });
+
+  it('marks an ended consultation whose note is still a draft', async () => {
+    const booking = buildBooking({ state: 'done', start: START_TIME, endedAt: START_TIME });
+    const app = await renderProApp('/day', [booking]);
+
+    await saveDraft(app.account.values, `note/${booking.id}`, 'Repos');
+
+    expect(await screen.findByText('Note à partager')).toBeOnTheScreen();
   });
 
   it('says that the member is waiting', async () => {

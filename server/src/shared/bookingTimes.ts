@@ -3,7 +3,7 @@ import { addMilliseconds, HOUR_MS, MINUTE_MS } from './time.ts';
 
 export const HOLD_DURATION_MS = 5 * MINUTE_MS;
 export const REQUEST_TIMEOUT_MS = 48 * HOUR_MS;
-export const CANCELLATION_CUTOFF_MS = 2 * HOUR_MS;
+const CANCELLATION_CUTOFF_MS = 2 * HOUR_MS;
 export const JOIN_LEAD_TIME_MS = 10 * MINUTE_MS;
 export const JOIN_TIMEOUT_MS = 15 * MINUTE_MS;
 export const IDLE_TIMEOUT_MS = 30 * MINUTE_MS;
@@ -55,9 +55,15 @@ export function canEditNote(
   return canJoinBooking(booking, now);
 }
 
-export function haveBothJoined(booking: {
+interface JoinTimes {
   memberJoinedAt: Instant | null;
   proJoinedAt: Instant | null;
-}): boolean {
+}
+
+export function hasAnyoneJoined(booking: JoinTimes): boolean {
+  return booking.memberJoinedAt !== null || booking.proJoinedAt !== null;
+}
+
+export function haveBothJoined(booking: JoinTimes): boolean {
   return booking.memberJoinedAt !== null && booking.proJoinedAt !== null;
 }

@@ -9,7 +9,7 @@ import { ListRow } from '@/components/ListRow';
 import { SPACING } from '@/constants/theme';
 import { useBookingTexts } from '@/hooks/booking/useBookingTexts';
 import type { Booking } from '@/lib/booking/bookings';
-import { joinDetails } from '@/lib/booking/describeBooking';
+import { getProfessionalName, joinDetails } from '@/lib/booking/describeBooking';
 
 import { MODE_ICONS } from './appearance';
 import { BookingStateTag } from './BookingStateTag';
@@ -26,7 +26,7 @@ export function AppointmentCard({ booking }: { booking: Booking }): ReactElement
         leading={<IconCircle name={MODE_ICONS[booking.mode]} />}
         title={startText}
         subtitle={joinDetails([
-          booking.professional.displayName,
+          getProfessionalName(t, booking),
           t(`booking.modes.${booking.mode}`),
         ])}
         onPress={() => router.navigate(`/appointments/${booking.id}`)}

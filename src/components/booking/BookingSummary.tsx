@@ -17,7 +17,7 @@ import { Identity } from './Identity';
 interface BookingSummaryProps {
   booking: Booking;
   /** The other participant. */
-  person: { picture: ReactNode; title: string; subtitle: string };
+  person: { picture: ReactNode; title: string; subtitle?: string };
 }
 
 export function BookingSummary({ booking, person }: BookingSummaryProps): ReactElement {

@@ -1,4 +1,5 @@
 import { isOpenBooking } from '@shared/booking';
+import { hasAnyoneJoined } from '@shared/bookingTimes';
 import { useRouter } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -32,8 +33,7 @@ export function NoteCard({ title, note, emptyText, children }: NoteCardProps): R
 export function TranscriptLink({ booking }: { booking: Booking }): ReactElement | null {
   const { t } = useTranslation();
   const router = useRouter();
-  const hasAnyoneJoined = booking.memberJoinedAt !== null || booking.proJoinedAt !== null;
-  if (isOpenBooking(booking) || !hasAnyoneJoined) {
+  if (isOpenBooking(booking) || !hasAnyoneJoined(booking)) {
     return null;
   }
   return (

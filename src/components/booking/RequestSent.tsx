@@ -37,7 +37,7 @@ export function RequestSent({ booking }: { booking: Booking }): ReactElement {
       />
       <RowCard>
         <ListRow
-          leading={<ProfessionalAvatar specialty={booking.professional.specialty} size={60} />}
+          leading={<ProfessionalAvatar specialty={booking.professional?.specialty} size={60} />}
           title={startText}
           subtitle={describeFormat(t, booking)}
         >

@@ -9,7 +9,7 @@ import { createStylesHook, useColors } from '@/providers/ThemeProvider';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 
-export type DeliveryState = 'pending' | 'sent' | 'failed';
+type DeliveryState = 'pending' | 'sent' | 'failed';
 
 const DELIVERY_ICONS: Record<DeliveryState, IconName> = {
   pending: 'clock',

@@ -12,7 +12,7 @@ import { getLocalDate, getLocalInstant } from '@/lib/dates';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 
-export interface ChatItem {
+interface ChatItem {
   id: string;
   /** ISO instant. */
   sentAt: string;

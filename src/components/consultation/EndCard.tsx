@@ -1,3 +1,4 @@
+import { haveBothJoined } from '@shared/bookingTimes';
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,7 +30,11 @@ export function EndCard({ booking }: { booking: Booking }): ReactElement {
   return (
     <ThreadCard
       picture={<AlarmClock size={88} />}
-      title={t('consultation.ended.missedTitle')}
+      title={t(
+        haveBothJoined(booking)
+          ? 'consultation.ended.interruptedTitle'
+          : 'consultation.ended.missedTitle',
+      )}
       message={explanation}
     >
       {role === 'member' && (

@@ -47,6 +47,8 @@ export function NoteEditor({
   const remainingCount = MAX_NOTE_LENGTH - note.length;
   const canShare = booking.state === 'done';
   const sharing = useAction(async () => {
+    // The draft is deleted only when it equals the shared text.
+    setText(note);
     await room.shareNote(note);
     onClose();
   });

@@ -59,7 +59,10 @@ export function RoomHeader({
       <BackButton />
       <View>
         {role === 'member' ? (
-          <ProfessionalAvatar specialty={booking.professional.specialty} size={TOUCH_TARGET_SIZE} />
+          <ProfessionalAvatar
+            specialty={booking.professional?.specialty}
+            size={TOUCH_TARGET_SIZE}
+          />
         ) : (
           <IconCircle name="user" />
         )}

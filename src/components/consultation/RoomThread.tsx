@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { Button } from '@/components/Button';
 import { MessageBubble } from '@/components/chat/MessageBubble';
 import { MessageList } from '@/components/chat/MessageList';
 import { TypingIndicator } from '@/components/chat/TypingIndicator';
 import { SPACING } from '@/constants/theme';
 import { usePeer } from '@/hooks/consultation/usePeer';
+import { useAction } from '@/hooks/useAction';
 import { useProfile } from '@/hooks/useProfile';
 import { useStoredValue } from '@/hooks/useStoredValue';
 import { buildThread, type ThreadItem } from '@/lib/consultation/buildThread';
@@ -24,12 +26,26 @@ interface RoomThreadProps extends RoomProps {
   onOpenNote(): void;
 }
 
+function EarlierMessagesButton({ room }: Pick<RoomProps, 'room'>): ReactElement {
+  const { t } = useTranslation();
+  const loading = useAction(room.loadEarlierMessages);
+  return (
+    <Button
+      variant="text"
+      label={t('consultation.showEarlier')}
+      isLoading={loading.isPending}
+      onPress={loading.run}
+    />
+  );
+}
+
 export function RoomThread({ room, booking, onCall, onOpenNote }: RoomThreadProps): ReactElement {
   const { t } = useTranslation();
   const { role } = useProfile();
   const { name } = usePeer(booking);
   const outbox = useStoredValue(OUTBOX);
   const messages = useStore(room, (state) => state.messages);
+  const hasEarlierMessages = useStore(room, (state) => state.omittedCount > 0);
   const notices = useStore(room.call, (state) => state.notices);
   const isPeerTyping = useStore(room.presence, (state) => state.isPeerTyping);
   const isRunning = booking.endedAt === null;
@@ -51,7 +67,13 @@ export function RoomThread({ room, booking, onCall, onOpenNote }: RoomThreadProp
     <MessageList
       items={items}
       renderItem={renderItem}
-      header={isRunning && <WelcomeCard booking={booking} />}
+      header={
+        hasEarlierMessages ? (
+          <EarlierMessagesButton room={room} />
+        ) : (
+          isRunning && <WelcomeCard booking={booking} />
+        )
+      }
       footer={
         isRunning ? (
           isPeerTyping && <TypingIndicator label={t('consultation.typing', { name })} />

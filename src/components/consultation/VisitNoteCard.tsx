@@ -1,5 +1,4 @@
 import { canEditNote } from '@shared/bookingTimes';
-import { normalizeMessageText } from '@shared/message';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,11 +7,11 @@ import { Button } from '@/components/Button';
 import { ListenButton } from '@/components/ListenButton';
 import { Notice } from '@/components/Notice';
 import { Tag } from '@/components/Tag';
-import { useSavedDraft } from '@/hooks/consultation/useDraft';
-import { useSharedNote } from '@/hooks/consultation/useSharedNote';
+import { useSharedNote, useUnsharedNote } from '@/hooks/consultation/useSharedNote';
 import { useServerNow } from '@/hooks/useNow';
 import { useProfile } from '@/hooks/useProfile';
 import type { Booking } from '@/lib/booking/bookings';
+import { getProfessionalName } from '@/lib/booking/describeBooking';
 
 interface VisitNoteCardProps {
   booking: Booking;
@@ -24,12 +23,12 @@ export function VisitNoteCard({ booking, onEdit }: VisitNoteCardProps): ReactEle
   const { role } = useProfile();
   const isEditable = canEditNote(booking, useServerNow());
   const { text, isPending } = useSharedNote(booking);
-  const draft = normalizeMessageText(useSavedDraft(`note/${booking.id}`) ?? '');
+  const draft = useUnsharedNote(booking);
   const card = { title: t('consultation.note.title'), note: text || null };
 
   if (role === 'member') {
     const emptyText = isEditable
-      ? t('consultation.note.awaited', { name: booking.professional.displayName })
+      ? t('consultation.note.awaited', { name: getProfessionalName(t, booking) })
       : t('consultation.note.none');
     return (
       <NoteCard {...card} emptyText={emptyText}>
@@ -42,7 +41,7 @@ export function VisitNoteCard({ booking, onEdit }: VisitNoteCardProps): ReactEle
     <NoteCard {...card} emptyText={t('consultation.note.none')}>
       {isPending && <Tag accent="warning" icon="clock" label={t('consultation.note.pending')} />}
       {!isPending && text ? <Tag icon="check" label={t('consultation.note.shared')} /> : null}
-      {draft !== '' && draft !== text && (
+      {draft !== null && (
         <Notice icon="eye-off" title={t('consultation.note.unshared')} text={draft} />
       )}
       {isEditable && (

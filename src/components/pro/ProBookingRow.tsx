@@ -12,6 +12,8 @@ import { useDateFormatter } from '@/hooks/useDateFormatter';
 import type { Booking } from '@/lib/booking/bookings';
 import { joinDetails } from '@/lib/booking/describeBooking';
 
+import { NoteStatusTag } from './NoteStatusTag';
+
 interface ProBookingRowProps {
   booking: Booking;
   /** Shows the time without the day, under a heading that gives the day. */
@@ -56,6 +58,7 @@ export function ProBookingRow({
       onPress={() => router.navigate(`/bookings/${booking.id}`)}
     >
       {!isOpenBooking(booking) && <BookingStateTag booking={booking} />}
+      {booking.state === 'done' && <NoteStatusTag booking={booking} />}
       {children}
     </ListRow>
   );

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useServerNow } from '@/hooks/useNow';
 import { useProfile } from '@/hooks/useProfile';
-import { getBookingOutcome, type Booking } from '@/lib/booking/bookings';
+import { getBookingOutcome, isOutdatedBooking, type Booking } from '@/lib/booking/bookings';
 import { capitalizeFirstLetter } from '@/lib/dateFormatter';
 
 interface BookingTexts {
@@ -21,6 +21,9 @@ export function useBookingTexts(booking: Booking): BookingTexts {
   const { formatRelativeDateTime } = useDateFormatter();
 
   function getExplanation(): string {
+    if (isOutdatedBooking(booking, now)) {
+      return t('booking.detail.outdated');
+    }
     const outcome = getBookingOutcome(booking);
     const deadline = formatRelativeDateTime(
       getRequestDeadline(booking.start, booking.createdAt),
@@ -33,7 +36,7 @@ export function useBookingTexts(booking: Booking): BookingTexts {
       return t('booking.detail.ready');
     }
     return t(`booking.explanations.${outcome}`, {
-      name: booking.professional.displayName,
+      name: booking.professional?.displayName ?? t('booking.formerProfessional.subject'),
       deadline,
     });
   }

@@ -1,15 +1,16 @@
 import { addMilliseconds } from '@shared/time';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useAction, type Action } from '@/hooks/useAction';
+import { useStoredValue } from '@/hooks/useStoredValue';
 import { readData } from '@/lib/api/client';
 import { hasErrorCode } from '@/lib/api/RequestError';
 import type { Booking } from '@/lib/booking/bookings';
 import type { BookingFilter, Slot } from '@/lib/booking/slots';
 import { useAccount } from '@/providers/AccountProvider';
 import { useServices } from '@/providers/RuntimeProvider';
-import { storeBooking } from '@/stores/booking/bookingCache';
+import { BOOKING_CACHE, storeBooking } from '@/stores/booking/bookingCache';
 
 import { AVAILABILITY_QUERY_KEY } from './useAvailability';
 
@@ -40,7 +41,16 @@ export function useSlotRequest(
   const { clock, crypto } = useServices();
   const [hold, setHold] = useState<SlotHold | null>(null);
   const [tappedSlotId, setTappedSlotId] = useState<string | null>(null);
-  const isHoldUsed = useRef(false);
+  const storedBooking = useStoredValue(BOOKING_CACHE).bookings.find(
+    ({ id }) => id === hold?.bookingId,
+  );
+
+  // When the response is lost, the next sync stores the booking instead.
+  useEffect(() => {
+    if (storedBooking) {
+      onRequested(storedBooking);
+    }
+  }, [storedBooking, onRequested]);
 
   function handleSlotError(error: unknown): never {
     if (hasErrorCode(error, 'slot_unavailable')) {
@@ -70,9 +80,7 @@ export function useSlotRequest(
       holding.reset();
       const body = { id: bookingId, slotId: slot.id, topic, country };
       const booking = await readData(api.POST('/bookings', { body })).catch(handleSlotError);
-      isHoldUsed.current = true;
       await storeBooking(account, booking);
-      onRequested(booking);
     },
     { errorDisplay: 'inline' },
   );
@@ -82,7 +90,7 @@ export function useSlotRequest(
     mutationFn: (id: string) => api.DELETE('/slots/{id}/hold', { params: { path: { id } } }),
   });
   const releaseUnusedHold = useEffectEvent(() => {
-    if (hold && !isHoldUsed.current) {
+    if (hold && !storedBooking) {
       release.mutate(hold.slot.id);
     }
   });

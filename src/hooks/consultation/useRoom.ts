@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { useIsLocked } from '@/hooks/privacy/useLock';
 import { useShowError } from '@/hooks/useAction';
@@ -17,12 +17,8 @@ export function useRoom(bookingId: string): RoomStore {
     createRoomStore({ services, connection, account, bookingId }, showError),
   );
 
-  useFocusEffect(room.open);
-  useEffect(() => {
-    if (isLocked) {
-      room.call.endCall('background');
-    }
-  }, [isLocked, room]);
+  // A socket counts as attendance and presence, and a relative may be holding the locked phone.
+  useFocusEffect(useCallback(() => (isLocked ? undefined : room.open()), [isLocked, room]));
 
   return room;
 }

@@ -1,11 +1,13 @@
 import { isOpenBooking, type BookingReason, type BookingState } from '@shared/booking';
 import { canJoinBooking, getSlotEnd, haveBothJoined, IDLE_TIMEOUT_MS } from '@shared/bookingTimes';
-import { addMilliseconds } from '@shared/time';
+import { addMilliseconds, HOUR_MS } from '@shared/time';
 
 import type { Schemas } from '@/types/models';
 
 export type Booking = Schemas['Booking'];
 
+/** How long after its slot a started consultation is assumed to be still running. */
+const MAX_OVERRUN_MS = 12 * HOUR_MS;
 const ANNOUNCED_STATES = ['confirmed', 'declined', 'cancelled'] as const;
 
 export type AnnouncedBooking = Booking & { state: (typeof ANNOUNCED_STATES)[number] };
@@ -15,10 +17,14 @@ export function getBookingOutcome({ state, reason }: Booking): BookingState | Bo
   return reason ?? state;
 }
 
-/** The time check covers a list that stayed offline while the server ended the booking. */
+/** True for a booking that is stored as open, but that the server must have ended by `now`. */
+export function isOutdatedBooking(booking: Booking, now: Date): boolean {
+  const timeoutMs = haveBothJoined(booking) ? MAX_OVERRUN_MS : IDLE_TIMEOUT_MS;
+  return isOpenBooking(booking) && now >= addMilliseconds(getSlotEnd(booking), timeoutMs);
+}
+
 export function isUpcomingBooking(booking: Booking, now: Date): boolean {
-  const isLongPast = now >= addMilliseconds(getSlotEnd(booking), IDLE_TIMEOUT_MS);
-  return isOpenBooking(booking) && (haveBothJoined(booking) || !isLongPast);
+  return isOpenBooking(booking) && !isOutdatedBooking(booking, now);
 }
 
 export function isJoinableBooking(booking: Booking, now: Date): boolean {

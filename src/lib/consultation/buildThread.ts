@@ -12,7 +12,7 @@ export interface QueuedMessage {
   pending: boolean;
 }
 
-export interface ThreadMessage {
+interface ThreadMessage {
   id: string;
   body: string;
   sentAt: string;

@@ -7,7 +7,7 @@ import { createConnectionSample, type ConnectionSample } from './callStatistics'
 import { MAX_SAMPLE_COUNT, SAMPLE_INTERVAL_MS, selectMedia } from './degradationPolicy';
 
 /** Bits per second, in each direction. */
-export const MAX_BITRATES = { video: 250_000, audio: 24_000 };
+const MAX_BITRATES = { video: 250_000, audio: 24_000 };
 
 export interface PeerSession {
   peerCallId: string;

@@ -2,6 +2,12 @@ import type { Schemas } from '@/types/models';
 
 export type RoomMessage = Schemas['RoomMessage'];
 
+export interface Transcript {
+  messages: readonly RoomMessage[];
+  /** The number of oldest messages that the offline copy dropped. They are downloaded on request. */
+  omittedCount: number;
+}
+
 /** Returns the messages in sequence order, each once. Returns `messages` itself when nothing is new. */
 export function mergeMessages(
   messages: readonly RoomMessage[],
@@ -15,9 +21,11 @@ export function mergeMessages(
 }
 
 /** The last sequence before the first gap, after which the server must replay. */
-export function getContiguousSequence(messages: readonly RoomMessage[]): number {
-  const gapIndex = messages.findIndex(({ sequence }, index) => sequence !== index + 1);
-  return gapIndex === -1 ? messages.length : gapIndex;
+export function getContiguousSequence({ messages, omittedCount }: Transcript): number {
+  const gapIndex = messages.findIndex(
+    ({ sequence }, index) => sequence !== omittedCount + index + 1,
+  );
+  return omittedCount + (gapIndex === -1 ? messages.length : gapIndex);
 }
 
 /** Returns the latest items whose JSON fits in `maxJsonLength` characters. */
@@ -30,4 +38,13 @@ export function takeLatestItems<Item>(items: readonly Item[], maxJsonLength: num
     }
   }
   return [...items];
+}
+
+export function truncateTranscript(
+  { messages, omittedCount }: Transcript,
+  maxJsonLength: number,
+): Transcript {
+  const latestMessages = takeLatestItems(messages, maxJsonLength);
+  const lastOmittedMessage = messages[messages.length - latestMessages.length - 1];
+  return { messages: latestMessages, omittedCount: lastOmittedMessage?.sequence ?? omittedCount };
 }

@@ -6,7 +6,7 @@ import {
 } from '../booking/bookings';
 import { getLocalDate } from '../dates';
 
-export interface DayPlan {
+interface DayPlan {
   /** The consultations whose room is open or, without any, today's next one. */
   current: Booking[];
   laterToday: Booking[];

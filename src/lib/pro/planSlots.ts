@@ -30,7 +30,7 @@ export interface SlotDraft {
   weekdays: number[];
 }
 
-export interface SlotDraftError {
+interface SlotDraftError {
   field: keyof SlotDraft;
   code:
     | 'pastDate'
@@ -44,7 +44,7 @@ export interface SlotDraftError {
 }
 
 /** `starts` is empty exactly when there is an `error`. */
-export interface SlotPlan {
+interface SlotPlan {
   starts: Date[];
   error?: SlotDraftError;
 }

@@ -15,6 +15,7 @@ export const booking: typeof fr.booking = {
   },
   modes: { chat: 'Chat', video: 'Video', any: 'Either' },
   specialties: { midwife: 'Midwife', doctor: 'Doctor', counsellor: 'Counsellor' },
+  formerProfessional: { name: 'Former health worker', subject: 'This health worker' },
   minutes: '{{minutes}}\u00a0min',
   join: 'Join',
   book: 'Book an appointment',
@@ -93,7 +94,7 @@ export const booking: typeof fr.booking = {
     member_cancelled: 'You cancelled this appointment.',
     pro_cancelled: '{{name}} had to cancel. You can choose another time.',
     pro_unavailable: '{{name}} is no longer available. You can choose another health worker.',
-    pro_absent: 'You were there, but {{name}} could not come. We are sorry. You can book again.',
+    pro_absent: 'You were there. {{name}} could not come, and we are sorry. You can book again.',
     done: 'The consultation is over.',
     no_show:
       'The appointment closed 15 minutes after its start. It happens: you can book another one.',
@@ -107,6 +108,7 @@ export const booking: typeof fr.booking = {
   detail: {
     title: 'My appointment',
     ready: 'It is time: you can join.',
+    outdated: 'The time of this appointment has passed. It will update when the network is back.',
     cancellableUntil: 'You can cancel until {{time}}.',
     note: 'Health worker’s note',
     noNote: 'The health worker has not left a note.',

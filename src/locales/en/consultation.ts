@@ -5,6 +5,7 @@ export const consultation: typeof fr.consultation = {
   anonymousMember: 'The person',
   until: 'Until {{time}}',
   typing: '{{name}} is typing',
+  showEarlier: 'Show earlier messages',
   presence: {
     online: 'Online',
     typing: 'Typing…',
@@ -53,6 +54,7 @@ export const consultation: typeof fr.consultation = {
     title: 'Consultation ended',
     message: 'You can read this conversation again at any time.',
     missedTitle: 'The consultation did not take place',
+    interruptedTitle: 'The consultation was interrupted',
     rebook: 'Book again',
   },
   end: {

@@ -22,6 +22,8 @@ export const pro: typeof fr.pro = {
     freeSlots_one: 'free slot',
     freeSlots_other: 'free slots',
     memberWaiting: 'They are waiting for you',
+    noteUnshared: 'Note to share',
+    notePending: 'Note waiting for the network',
     inProgress: 'In progress',
     opensAt: 'Opens at {{time}}',
     pendingRequests: 'Requests to answer',
@@ -104,9 +106,6 @@ export const pro: typeof fr.pro = {
   },
   detail: {
     title: 'Appointment',
-    note: 'My note',
-    noNote: 'You have not left a note.',
-    editNote: 'Write or change the note',
     cancelMessage: 'They will see it in Karité, and the slot will be removed.',
   },
   explanations: {

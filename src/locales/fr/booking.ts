@@ -13,6 +13,7 @@ export const booking = {
   },
   modes: { chat: 'Par\u00a0écrit', video: 'Vidéo', any: 'Les deux' },
   specialties: { midwife: 'Sage-femme', doctor: 'Médecin', counsellor: 'Écoute et conseil' },
+  formerProfessional: { name: 'Ancien soignant', subject: 'Ce soignant' },
   minutes: '{{minutes}}\u00a0min',
   join: 'Rejoindre',
   book: 'Prendre rendez-vous',
@@ -97,7 +98,7 @@ export const booking = {
     pro_cancelled: '{{name}} a dû annuler. Vous pouvez choisir un autre moment.',
     pro_unavailable: '{{name}} n’est plus disponible. Vous pouvez choisir un autre soignant.',
     pro_absent:
-      'Vous étiez là, mais {{name}} n’a pas pu venir. Nous en sommes désolés. Vous pouvez reprendre rendez-vous.',
+      'Vous étiez là. {{name}} n’a pas pu venir, et nous en sommes désolés. Vous pouvez reprendre rendez-vous.',
     done: 'La consultation est terminée.',
     no_show:
       'Le rendez-vous s’est fermé 15 minutes après l’heure prévue. Cela arrive : vous pouvez en prendre un autre.',
@@ -111,6 +112,7 @@ export const booking = {
   detail: {
     title: 'Mon rendez-vous',
     ready: 'C’est l’heure : vous pouvez entrer.',
+    outdated: 'L’heure de ce rendez-vous est passée. Il se mettra à jour au retour du réseau.',
     cancellableUntil: 'Annulation possible jusqu’à {{time}}.',
     note: 'Note du soignant',
     noNote: 'Le soignant n’a pas laissé de note.',

@@ -3,6 +3,7 @@ export const consultation = {
   anonymousMember: 'La personne',
   until: 'Jusqu’à {{time}}',
   typing: '{{name}} écrit',
+  showEarlier: 'Voir les messages précédents',
   presence: {
     online: 'En ligne',
     typing: 'Écrit…',
@@ -48,6 +49,7 @@ export const consultation = {
     title: 'Consultation terminée',
     message: 'Vous pouvez relire cet échange à tout moment.',
     missedTitle: 'La consultation n’a pas eu lieu',
+    interruptedTitle: 'La consultation a été interrompue',
     rebook: 'Reprendre rendez-vous',
   },
   end: {

@@ -21,6 +21,8 @@ export const pro = {
     freeSlots_one: 'créneau libre',
     freeSlots_other: 'créneaux libres',
     memberWaiting: 'La personne vous attend',
+    noteUnshared: 'Note à partager',
+    notePending: 'Note en attente du réseau',
     inProgress: 'En cours',
     opensAt: 'Ouvre à {{time}}',
     pendingRequests: 'Demandes à traiter',
@@ -113,9 +115,6 @@ export const pro = {
   },
   detail: {
     title: 'Rendez-vous',
-    note: 'Ma note',
-    noNote: 'Vous n’avez pas laissé de note.',
-    editNote: 'Écrire ou modifier la note',
     cancelMessage: 'La personne le verra dans Karité, et le créneau sera retiré.',
   },
   explanations: {

@@ -3,7 +3,7 @@ import { isAnnouncedBooking, type Booking } from '@/lib/booking/bookings';
 import type { Schemas } from '@/types/models';
 
 import type { Account } from '../account';
-import type { StoredValue } from '../valueStore';
+import type { StoredValue, ValueStore } from '../valueStore';
 
 export type BookingCache = Schemas['BookingList'] & {
   /** Bookings whose answer or cancellation the member has not yet seen. */
@@ -17,6 +17,10 @@ export const BOOKING_CACHE: StoredValue<BookingCache> = {
 };
 
 export const BOOKING_LIST_QUERY_KEY = 'bookingList';
+
+export function findListedBooking(values: ValueStore, bookingId: string): Booking | undefined {
+  return values.getValue(BOOKING_CACHE).bookings.find(({ id }) => id === bookingId);
+}
 
 function listUnreadIds(cache: BookingCache, bookings: Booking[]): string[] {
   const previousStates = new Map(cache.bookings.map(({ id, state }) => [id, state]));
@@ -57,6 +61,14 @@ export async function storeBooking(
     bookings: [booking, ...cache.bookings.filter(({ id }) => id !== booking.id)],
   }));
   void queryClient.invalidateQueries(listQuery);
+}
+
+/** Copies a newer state or note into the stored list, if the list has this booking. */
+export async function updateListedBooking(account: Account, booking: Booking): Promise<void> {
+  const listed = findListedBooking(account.values, booking.id);
+  if (listed && (listed.state !== booking.state || listed.note !== booking.note)) {
+    await storeBooking(account, booking);
+  }
 }
 
 export function markBookingRead({ values }: Account, bookingId: string): Promise<void> {

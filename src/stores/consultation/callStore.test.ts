@@ -257,3 +257,12 @@ describe('ending', () => {
     expect(member.phone.listEvents('inCall')).toEqual([true, false]);
   });
 });
+
+it('keeps the call when the peer opens the room on a second device', async () => {
+  const { pro } = await connectCall();
+  const secondDevice = createParticipant('member', pro.call.handleEvent);
+
+  secondDevice.call.handleEvent({ type: 'presence', isPeerOnline: true });
+
+  expect(pro.call.getState().isConnected).toBe(true);
+});

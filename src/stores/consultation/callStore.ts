@@ -171,7 +171,11 @@ export function createCallStore(
   }
 
   function handlePeerSide(peer: CallSide): void {
-    const { local, peer: previousPeer } = store.getState();
+    const { local, peer: previousPeer, isConnected } = store.getState();
+    // A side that never called, while media flows, comes from the peer's other device.
+    if (isConnected && peer.callId === null) {
+      return;
+    }
     store.setState({ peer });
     const step = findPeerStepDown({ local, peer, previousPeer, hasSession: Boolean(session) });
     if (step) {

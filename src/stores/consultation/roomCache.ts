@@ -1,16 +1,20 @@
-import { mergeMessages, takeLatestItems, type RoomMessage } from '@/lib/consultation/transcript';
+import {
+  mergeMessages,
+  truncateTranscript,
+  type RoomMessage,
+  type Transcript,
+} from '@/lib/consultation/transcript';
 import type { Schemas } from '@/types/models';
 
-import { BOOKING_CACHE } from '../booking/bookingCache';
+import { findListedBooking } from '../booking/bookingCache';
 import type { StoredValue, ValueStore } from '../valueStore';
 
 const MAX_ROOM_COUNT = 3;
 /** In JSON characters: about 150 messages of usual length. The server has the rest. */
 const MAX_TRANSCRIPT_LENGTH = 30_000;
 
-interface CachedRoom {
+interface CachedRoom extends Transcript {
   booking: Schemas['Booking'];
-  messages: readonly RoomMessage[];
 }
 
 /** The rooms that were opened last, so that they open offline. */
@@ -24,15 +28,22 @@ function findCachedRoom(values: ValueStore, bookingId: string): CachedRoom | und
 export function readStoredRoom(
   values: ValueStore,
   bookingId: string,
-): { booking: Schemas['Booking'] | null; messages: readonly RoomMessage[] } {
+): Transcript & { booking: Schemas['Booking'] | null } {
   const room = findCachedRoom(values, bookingId);
-  const listedBooking = values.getValue(BOOKING_CACHE).bookings.find(({ id }) => id === bookingId);
+  const listedBooking = findListedBooking(values, bookingId);
   const booking = listedBooking?.endedAt ? listedBooking : (room?.booking ?? listedBooking);
-  return { booking: booking ?? null, messages: room?.messages ?? [] };
+  return {
+    booking: booking ?? null,
+    messages: room?.messages ?? [],
+    omittedCount: room?.omittedCount ?? 0,
+  };
 }
 
-export function cacheRoom(values: ValueStore, { booking, messages }: CachedRoom): Promise<void> {
-  const room = { booking, messages: takeLatestItems(messages, MAX_TRANSCRIPT_LENGTH) };
+export function cacheRoom(
+  values: ValueStore,
+  { booking, ...transcript }: CachedRoom,
+): Promise<void> {
+  const room = { booking, ...truncateTranscript(transcript, MAX_TRANSCRIPT_LENGTH) };
   return values.updateValue(CACHED_ROOMS, (rooms) =>
     [...rooms.filter((other) => other.booking.id !== booking.id), room].slice(-MAX_ROOM_COUNT),
   );

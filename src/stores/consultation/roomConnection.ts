@@ -32,6 +32,7 @@ export interface RoomContext {
 
 interface RoomConnectionHandlers {
   getAfterSequence(): number;
+  hasEnded(): boolean;
   onPage(page: Page): void;
   onEvent(event: ServerEvent): void;
   /** The booking allows no socket. A rejection is retried like a failed download. */
@@ -43,6 +44,7 @@ interface RoomConnectionHandlers {
 export interface RoomConnection {
   start(): Unsubscribe;
   reconnect(): void;
+  downloadPage(afterSequence: number): Promise<Page>;
   sendEvent(event: ClientEvent): void;
 }
 
@@ -78,12 +80,16 @@ export function createRoomConnection(
     }
   }
 
-  async function downloadRoom(afterSequence: number): Promise<Page> {
-    const page = await readData(
+  function downloadPage(afterSequence: number): Promise<Page> {
+    return readData(
       account.api.GET('/consultations/{bookingId}', {
         params: { path: { bookingId }, query: { afterSequence } },
       }),
     );
+  }
+
+  async function downloadRoom(afterSequence: number): Promise<Page> {
+    const page = await downloadPage(afterSequence);
     const lastMessage = page.messages.at(-1);
     if (!page.hasMore || !lastMessage) {
       return page;
@@ -103,6 +109,14 @@ export function createRoomConnection(
           failureCount = 0;
         }
         handlers.onEvent(event);
+        // Waiting 24 hours for a note would cost data and battery. The foreground reconnects.
+        if (
+          event.type === 'heartbeat' &&
+          handlers.hasEnded() &&
+          !connection.getState().isForeground
+        ) {
+          disconnect();
+        }
       },
       onClose(code) {
         // After a refusal, the download finds the cause and handles a revoked token.
@@ -175,5 +189,5 @@ export function createRoomConnection(
     };
   }
 
-  return { start, reconnect, sendEvent: (event) => socket?.sendEvent(event) };
+  return { start, reconnect, downloadPage, sendEvent: (event) => socket?.sendEvent(event) };
 }

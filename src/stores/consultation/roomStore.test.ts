@@ -1,14 +1,19 @@
+import { listRequests } from '@test/bookingFactories';
 import {
   BOOKING_ID,
+  buildRoomBooking,
   buildRoomMessage,
   buildRoomMessages,
   createRoomApp,
+  DONE_FIELDS,
 } from '@test/consultationFactories';
 import { waitFor } from '@testing-library/react-native';
 
 import { IDLE_TIMEOUT_MS } from '@/lib/consultation/roomSocket';
 
+import { findListedBooking, storeBooking } from '../booking/bookingCache';
 import { TYPING_TIMEOUT_MS } from './presenceStore';
+import { cacheRoom } from './roomCache';
 import { createRoomStore } from './roomStore';
 
 const closeFunctions = [];
@@ -18,15 +23,20 @@ afterEach(() => {
   jest.restoreAllMocks();
 });
 
-/** Returns a connected room whose timers are fake. */
-async function openRoom(options = {}) {
-  const { app, echoRoom } = await createRoomApp(options);
+async function connectRoom(app) {
   const room = createRoomStore(
     { ...app.runtime, account: app.account, bookingId: BOOKING_ID },
     jest.fn(),
   );
   closeFunctions.push(room.open());
   await waitFor(() => expect(room.getState().status).toBe('connected'));
+  return room;
+}
+
+/** Returns a connected room whose timers are fake. */
+async function openRoom(options = {}) {
+  const { app, echoRoom } = await createRoomApp(options);
+  const room = await connectRoom(app);
   jest.useFakeTimers();
   room.reconnect();
   await jest.advanceTimersByTimeAsync(0);
@@ -118,5 +128,80 @@ describe('typing', () => {
     await jest.advanceTimersByTimeAsync(TYPING_TIMEOUT_MS);
 
     expect(room.presence.getState().isPeerTyping).toBe(false);
+  });
+});
+
+describe('a transcript longer than the offline copy', () => {
+  const MESSAGES = buildRoomMessages(350);
+
+  async function reopenRoom() {
+    const { app } = await createRoomApp({ messages: MESSAGES });
+    await cacheRoom(app.account.values, {
+      booking: buildRoomBooking(),
+      messages: MESSAGES,
+      omittedCount: 0,
+    });
+    return { app, room: await connectRoom(app) };
+  }
+
+  it('is not downloaded again on opening', async () => {
+    const { app } = await reopenRoom();
+
+    expect(listRequests(app, 'get', '/consultations')).toMatchObject([
+      { query: { afterSequence: '350' } },
+    ]);
+  });
+
+  it('loads its earlier messages on request', async () => {
+    const { room } = await reopenRoom();
+
+    await room.loadEarlierMessages();
+
+    expect(room.getState()).toMatchObject({ messages: MESSAGES, omittedCount: 0 });
+  });
+});
+
+describe('after the end', () => {
+  it('copies the state and the note into the stored list, without a sync', async () => {
+    const { app, echoRoom } = await createRoomApp();
+    await storeBooking(app.account, buildRoomBooking());
+    await connectRoom(app);
+
+    echoRoom.sendEvent({ type: 'session_end', booking: buildRoomBooking(DONE_FIELDS) });
+    echoRoom.sendEvent({ type: 'note', note: 'Repos' });
+
+    await waitFor(() =>
+      expect(findListedBooking(app.account.values, BOOKING_ID)).toMatchObject({
+        state: 'done',
+        note: 'Repos',
+      }),
+    );
+  });
+
+  it('retries a note whose upload failed, on the next heartbeat', async () => {
+    const { app, echoRoom, room } = await openRoom({ role: 'pro', booking: DONE_FIELDS });
+    app.server.setHandler('put', '/consultations/{bookingId}/note', () =>
+      Promise.reject(new TypeError('connection reset')),
+    );
+    await room.shareNote('Repos');
+
+    echoRoom.sendEvent({ type: 'heartbeat' });
+
+    await waitFor(() => expect(listRequests(app, 'put', '/consultations')).toHaveLength(2));
+  });
+});
+
+describe('in the background', () => {
+  it.each([
+    ['keeps the socket of a running consultation', {}, 1],
+    ['closes the socket of an ended consultation', DONE_FIELDS, 0],
+  ])('%s', async (_name, booking, expectedMessageCount) => {
+    const { app, echoRoom, room } = await openRoom({ booking });
+    app.phone.setSwitch('app', 'background');
+
+    echoRoom.sendEvent({ type: 'heartbeat' });
+    echoRoom.sendEvent({ type: 'message', ...buildRoomMessage(1) });
+
+    expect(room.getState().messages).toHaveLength(expectedMessageCount);
   });
 });

@@ -1,4 +1,4 @@
-import { MAX_MESSAGE_BATCH_SIZE } from '@shared/consultation';
+import { MAX_MESSAGE_BATCH_SIZE, MESSAGE_PAGE_SIZE } from '@shared/consultation';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { readData } from '@/lib/api/client';
@@ -7,12 +7,13 @@ import type { ServerEvent } from '@/lib/consultation/roomSocket';
 import {
   getContiguousSequence,
   mergeMessages,
-  type RoomMessage,
+  type Transcript,
 } from '@/lib/consultation/transcript';
 import { createTaskQueue } from '@/lib/createTaskQueue';
 import type { Unsubscribe } from '@/services/Services';
 import type { Schemas } from '@/types/models';
 
+import { updateListedBooking } from '../booking/bookingCache';
 import { createCallStore, type CallStore } from './callStore';
 import { applyAcks, deliverMessages, enqueueMessage, listPendingMessages } from './outbox';
 import { registerOpenRoom } from './pendingDelivery';
@@ -21,9 +22,8 @@ import { createPresenceStore, type PresenceStore } from './presenceStore';
 import { cacheRoom, deleteCachedRoom, readStoredRoom } from './roomCache';
 import { createRoomConnection, isUnknownRoomError, type RoomContext } from './roomConnection';
 
-export interface RoomState {
+interface RoomState extends Transcript {
   booking: Schemas['Booking'] | null;
-  messages: readonly RoomMessage[];
   /** `closed` means that the room is downloaded and its booking allows no socket. */
   status: 'connecting' | 'connected' | 'disconnected' | 'closed';
   /** Why the last download failed. */
@@ -36,6 +36,7 @@ export interface RoomStore extends StoreApi<RoomState> {
   /** Connects until the returned function is called, which also ends any call. */
   open(): Unsubscribe;
   reconnect(): void;
+  loadEarlierMessages(): Promise<void>;
   /** Resolves when the message is on disk. Delivery follows. */
   sendMessage(body: string): Promise<void>;
   /** Resolves when the note is on disk. Delivery follows. */
@@ -61,7 +62,8 @@ export function createRoomStore(
   let ackCount = 0;
 
   const connection = createRoomConnection(context, {
-    getAfterSequence: () => getContiguousSequence(store.getState().messages),
+    getAfterSequence: () => getContiguousSequence(store.getState()),
+    hasEnded: () => Boolean(store.getState().booking?.endedAt),
     onPage: ({ booking, messages }) => updateRoom({ booking, messages }),
     onEvent(event) {
       handleEvent(event);
@@ -95,7 +97,10 @@ export function createRoomStore(
       return;
     }
     store.setState({ booking, messages });
-    cacheRoom(values, { booking, messages }).catch(onError);
+    cacheRoom(values, { booking, messages, omittedCount: previous.omittedCount }).catch(onError);
+    if (changes.booking) {
+      updateListedBooking(account, booking).catch(onError);
+    }
     if (booking.endedAt) {
       call.endCall('hang_up');
     }
@@ -118,7 +123,7 @@ export function createRoomStore(
     enqueueNoteTask(() => deliverNote(account, bookingId)).then(
       (booking) => updateRoom({ booking }),
       (error: unknown) => {
-        // The note stays marked as pending, and the next connection sends it.
+        // The note stays marked as pending, and the next heartbeat or connection sends it.
         if (!isConnectionError(error)) {
           onError(error);
         }
@@ -144,6 +149,8 @@ export function createRoomStore(
         ackCount += 1;
         applyAcks(account, [event], (messages) => updateRoom({ messages })).catch(onError);
         return flushOutbox();
+      case 'heartbeat':
+        return flushNote();
       case 'note':
         return updateRoom({ booking: booking && { ...booking, note: event.note } });
       case 'booking':
@@ -172,6 +179,12 @@ export function createRoomStore(
     call,
     open: openRoom,
     reconnect: connection.reconnect,
+    async loadEarlierMessages() {
+      const omittedCount = Math.max(0, store.getState().omittedCount - MESSAGE_PAGE_SIZE);
+      const { messages } = await connection.downloadPage(omittedCount);
+      store.setState({ omittedCount });
+      updateRoom({ messages });
+    },
     async sendMessage(body) {
       const sentAt = account.getServerTime().toISOString();
       await enqueueMessage(values, { id: services.crypto.generateUuid(), bookingId, body, sentAt });

@@ -3,8 +3,9 @@ import { and, eq, isNull, notInArray, or, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../db/database.ts';
 import type { Country } from '../../shared/profile.ts';
 import { matchUpcomingSlots } from './availability.ts';
+import { applyOverdueTransition } from './deadlines.ts';
 import { releaseHold } from './holds.ts';
-import { lockUsers } from './locks.ts';
+import { listParticipantIds, lockUsers } from './locks.ts';
 import { markSlotsDeleted } from './slots.ts';
 import { bookings, professionals } from './tables.ts';
 import { TRANSITIONS } from './transitions.ts';
@@ -22,16 +23,15 @@ async function cancelOpenBookings(
     condition,
   );
   const unlockedBookings = await transaction.select().from(bookings).where(isAffected);
-  await lockUsers(transaction, [
-    userId,
-    ...unlockedBookings.flatMap(({ memberId, proId }) => [memberId, proId]),
-  ]);
+  await lockUsers(transaction, [userId, ...unlockedBookings.flatMap(listParticipantIds)]);
 
   // Read again: a booking can have been added or ended while this waited for the locks.
   for (const booking of await transaction.select().from(bookings).where(isAffected)) {
     const transition =
       booking.memberId === userId ? TRANSITIONS.cancelByMember : TRANSITIONS.markProUnavailable;
-    await applyTransition(transaction, booking, transition, now);
+    if (!(await applyOverdueTransition(transaction, booking, now))) {
+      await applyTransition(transaction, booking, transition, now);
+    }
   }
   await incrementBookingsRevision(transaction, [userId]);
 }

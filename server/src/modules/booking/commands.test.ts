@@ -10,6 +10,7 @@ const {
   createSlot,
   createRequestedBooking,
   createConfirmedBooking,
+  createStartedBooking,
   getBookingRow,
 } = createBookingFactories(server);
 
@@ -41,10 +42,19 @@ describe('pros add', () => {
     expect((await server.createUser({ email: EMAIL })).role).toBe('pro');
   });
 
-  it("refuses a member's identifier", async () => {
+  it("refuses a member's identifier, and says how to free it", async () => {
     await server.createUser({ email: EMAIL });
 
-    await expect(runPros('add', EMAIL, ...FIELD_OPTIONS)).rejects.toThrow('role "member"');
+    await expect(runPros('add', EMAIL, ...FIELD_OPTIONS)).rejects.toThrow('Me > Delete my account');
+  });
+
+  it('accepts the identifier once she has deleted her member account', async () => {
+    const { client } = await server.createUser({ email: EMAIL });
+    await client.post('/me/deletion');
+
+    await runPros('add', EMAIL, ...FIELD_OPTIONS);
+
+    expect((await server.createUser({ email: EMAIL })).role).toBe('pro');
   });
 
   it.each([
@@ -95,6 +105,15 @@ describe('pros suspend', () => {
       state: 'cancelled',
       reason: 'pro_unavailable',
     });
+  });
+
+  it('does not cancel a consultation whose idle timeout has already passed', async () => {
+    const { booking, professional } = await createStartedBooking();
+    server.clock.advanceBy(HOUR_MS);
+
+    await runPros('suspend', professional.email);
+
+    expect((await getBookingRow(booking.id)).state).toBe('done');
   });
 
   it('hides booked and free slots', async () => {

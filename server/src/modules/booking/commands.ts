@@ -3,7 +3,7 @@ import { eq, isNull } from 'drizzle-orm';
 
 import { CliError, type CliContext } from '../../cli/context.ts';
 import type { Queryable } from '../../db/database.ts';
-import { COUNTRIES } from '../../shared/profile.ts';
+import { COUNTRIES, type Role } from '../../shared/profile.ts';
 import { users } from '../account/tables.ts';
 import { parseIdentifier, type Identifier } from '../auth/identifier.ts';
 import {
@@ -26,6 +26,15 @@ const LIST_COLUMNS = [
   'TOPICS',
   'LANGUAGES',
 ];
+
+const CONFLICT_INSTRUCTIONS: Record<Role, string> = {
+  member: [
+    'A member account is never converted. Either:',
+    '- add her under another e-mail address or number, which keeps her member account; or',
+    '- ask her to delete that account in the app (Me > Delete my account), which erases its records and frees the identifier at once, then run this command again before she signs in.',
+  ].join('\n'),
+  pro: 'Use "pros update" to change it.',
+};
 
 /** Togo and Burkina Faso share a number length, so a national number could name two people. */
 function parseFullIdentifier(input: string): Identifier {
@@ -60,7 +69,7 @@ async function runAdd(
   // A member's account is never converted: it holds her own health records.
   if (existing) {
     throw new CliError(
-      `identifier "${identifier.value}" already belongs to an account with role "${existing.role}"`,
+      `identifier "${identifier.value}" already belongs to an account with role "${existing.role}". ${CONFLICT_INSTRUCTIONS[existing.role]}`,
     );
   }
   await addProfessional(db, identifier, fields, context.clock.now());

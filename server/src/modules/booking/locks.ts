@@ -5,6 +5,10 @@ import { getOnlyRow, type Queryable } from '../../db/database.ts';
 import { users } from '../account/tables.ts';
 import { bookings, type BookingRow } from './tables.ts';
 
+export function listParticipantIds({ memberId, proId }: BookingRow): string[] {
+  return proId ? [memberId, proId] : [memberId];
+}
+
 /** Serializes changes to these users' slots and bookings until `transaction` ends. */
 export async function lockUsers(transaction: Queryable, userIds: string[]): Promise<void> {
   await transaction
@@ -18,12 +22,12 @@ export async function lockUsers(transaction: Queryable, userIds: string[]): Prom
 /** Runs `change` in a transaction, on the booking's current row, with both participants locked. */
 export function runWithBookingLock<Result>(
   db: Queryable,
-  { id, memberId, proId }: BookingRow,
+  booking: BookingRow,
   change: (transaction: Queryable, current: BookingRow) => Promise<Result>,
 ): Promise<Result> {
   return db.transaction(async (transaction) => {
-    await lockUsers(transaction, [memberId, proId]);
-    return change(transaction, await lockBooking(transaction, id));
+    await lockUsers(transaction, listParticipantIds(booking));
+    return change(transaction, await lockBooking(transaction, booking.id));
   });
 }
 

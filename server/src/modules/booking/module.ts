@@ -7,6 +7,7 @@ import { BOOKING_ERROR_STATUSES } from './errors.ts';
 import { expireSlotHolds } from './holds.ts';
 import { PROFESSIONAL_ROUTES } from './professionalRoutes.ts';
 import { sendRequestAlertJob } from './requestAlert.ts';
+import { deleteUnusedSlots } from './slots.ts';
 
 const EVERY_MINUTE = '* * * * *';
 
@@ -19,5 +20,6 @@ export const bookingModule: ServerModule = {
     { name: 'expireSlotHolds', schedule: EVERY_MINUTE, run: expireSlotHolds },
     { name: 'expireBookingRequests', schedule: EVERY_MINUTE, run: expireBookingRequests },
     { name: 'endOverdueConsultations', schedule: EVERY_MINUTE, run: endOverdueConsultations },
+    { name: 'deleteUnusedSlots', schedule: '40 3 * * *', run: deleteUnusedSlots },
   ],
 };

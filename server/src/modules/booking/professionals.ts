@@ -6,7 +6,7 @@ import { users, type UserRow } from '../account/tables.ts';
 import type { ProfessionalProfile } from './schemas.ts';
 import { professionals, type ProfessionalRow } from './tables.ts';
 
-export interface ProfessionalAccount {
+interface ProfessionalAccount {
   user: UserRow;
   profile: ProfessionalProfile;
 }

@@ -1,4 +1,15 @@
-import { and, desc, eq, getTableColumns, isNotNull, isNull, or, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  getTableColumns,
+  inArray,
+  isNotNull,
+  isNull,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import type { Queryable } from '../../db/database.ts';
@@ -10,6 +21,7 @@ import type { Booking, BookingPage } from './schemas.ts';
 import { bookings, professionals, type BookingRow } from './tables.ts';
 
 const HISTORY_PAGE_SIZE = 30;
+const LIST_ORDER = [desc(bookings.endedAt), desc(bookings.id)];
 
 const memberUsers = alias(users, 'member_users');
 const proUsers = alias(users, 'pro_users');
@@ -19,24 +31,24 @@ export interface ParticipantBooking extends BookingRow, Pick<Booking, 'member' |
   role: Role;
 }
 
-export interface Participant {
+interface Participant {
   userId: string;
   role: Role;
 }
 
-export function matchParticipant({ userId, role }: Participant): SQL {
+function matchParticipant({ userId, role }: Participant): SQL {
   return eq(role === 'member' ? bookings.memberId : bookings.proId, userId);
 }
 
 /** A member reads her own bookings; a verified professional reads hers within her countries. */
-function matchReadableBookings(userId: string): SQL | undefined {
+function matchReadableBookings(db: Queryable, userId: string): SQL | undefined {
+  const coveredCountries = db
+    .select({ country: sql`unnest(${professionals.countries})` })
+    .from(professionals)
+    .where(and(eq(professionals.id, userId), eq(professionals.verified, true)));
   return or(
     eq(bookings.memberId, userId),
-    and(
-      eq(bookings.proId, userId),
-      eq(professionals.verified, true),
-      sql`${bookings.country} = any(${professionals.countries})`,
-    ),
+    and(eq(bookings.proId, userId), inArray(bookings.country, coveredCountries)),
   );
 }
 
@@ -47,7 +59,13 @@ export async function selectReadableBookings(
   condition: SQL | undefined,
   maxRowCount?: number,
 ): Promise<ParticipantBooking[]> {
-  const query = db
+  // The limit applies before the joins, so a long history is not joined for each page.
+  const readableIds = db
+    .select({ id: bookings.id })
+    .from(bookings)
+    .where(and(condition, matchReadableBookings(db, userId)))
+    .orderBy(...LIST_ORDER);
+  const rows = await db
     .select({
       ...getTableColumns(bookings),
       member: {
@@ -55,42 +73,36 @@ export async function selectReadableBookings(
         ageBand: memberUsers.ageBand,
         language: memberUsers.language,
       },
-      professional: {
-        id: professionals.id,
-        displayName: proUsers.displayName,
-        specialty: professionals.specialty,
-      },
+      professional: { id: professionals.id, specialty: professionals.specialty },
+      proUser: { displayName: proUsers.displayName },
     })
     .from(bookings)
     .innerJoin(memberUsers, eq(memberUsers.id, bookings.memberId))
-    .innerJoin(proUsers, eq(proUsers.id, bookings.proId))
-    .innerJoin(professionals, eq(professionals.id, bookings.proId))
-    .where(and(condition, matchReadableBookings(userId)))
-    .orderBy(desc(bookings.endedAt), desc(bookings.id));
-  const rows = await (maxRowCount === undefined ? query : query.limit(maxRowCount));
-  return rows.map((row) => ({ ...row, role: row.memberId === userId ? 'member' : 'pro' }));
+    .leftJoin(proUsers, eq(proUsers.id, bookings.proId))
+    .leftJoin(professionals, eq(professionals.id, bookings.proId))
+    .where(
+      inArray(
+        bookings.id,
+        maxRowCount === undefined ? readableIds : readableIds.limit(maxRowCount),
+      ),
+    )
+    .orderBy(...LIST_ORDER);
+  return rows.map(({ professional, proUser, ...row }) => ({
+    ...row,
+    professional: professional && proUser && { ...professional, ...proUser },
+    role: row.memberId === userId ? 'member' : 'pro',
+  }));
 }
 
-/** Returns the booking after applying its time rules, or null unless `userId` may read it. */
-export async function findParticipantBooking(
-  db: Queryable,
-  bookingId: string,
-  userId: string,
-  now: Date,
-): Promise<ParticipantBooking | null> {
-  await applyDeadlines(db, eq(bookings.id, bookingId), now);
-  const [booking] = await selectReadableBookings(db, userId, eq(bookings.id, bookingId));
-  return booking ?? null;
-}
-
-/** Throws the same `not_found` for an unknown booking and for another person's. */
+/** Applies the time rules first. Throws the same `not_found` for an unknown booking and for another person's. */
 export async function getParticipantBooking(
   db: Queryable,
   bookingId: string,
   userId: string,
   now: Date,
 ): Promise<ParticipantBooking> {
-  const booking = await findParticipantBooking(db, bookingId, userId, now);
+  await applyDeadlines(db, eq(bookings.id, bookingId), now);
+  const [booking] = await selectReadableBookings(db, userId, eq(bookings.id, bookingId));
   if (!booking) {
     throw createHttpError('not_found', `caller has no booking with id ${bookingId}`);
   }

@@ -81,7 +81,7 @@ export const holdSchema = z.object({ heldUntil: instantSchema, serverTime: insta
 export const bookingSchema = z
   .object({
     id: idSchema,
-    slotId: idSchema,
+    slotId: idSchema.nullable(),
     start: instantSchema,
     durationMin: durationSchema,
     mode: modeSchema,
@@ -97,7 +97,10 @@ export const bookingSchema = z
     memberJoinedAt: instantSchema.nullable(),
     proJoinedAt: instantSchema.nullable(),
     endedAt: instantSchema.nullable(),
-    professional: z.object(professionalIdentityFields),
+    professional: z
+      .object(professionalIdentityFields)
+      .nullable()
+      .meta({ description: 'Null after her account is purged' }),
     member: z.object({ displayName: z.string(), ageBand: ageBandSchema, language: languageSchema }),
   })
   .meta({ id: 'Booking' });

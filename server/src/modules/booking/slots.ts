@@ -1,7 +1,8 @@
 // A professional's management of her own slots.
-import { and, eq, gte, inArray, isNotNull, isNull, lt, or, type SQL } from 'drizzle-orm';
+import { and, eq, gte, inArray, isNotNull, isNull, lt, ne, or, type SQL } from 'drizzle-orm';
 
 import type { Queryable } from '../../db/database.ts';
+import type { Dependencies } from '../../dependencies.ts';
 import { createHttpError } from '../../http/errors.ts';
 import { MAX_UPCOMING_SLOT_COUNT } from '../../shared/booking.ts';
 import { getSlotEnd, SLOT_HORIZON_DAYS } from '../../shared/bookingTimes.ts';
@@ -137,4 +138,11 @@ export function removeFreeSlots(
     const condition = and(gte(slots.start, from), lt(slots.start, to), HAS_NO_BOOKING);
     await markSlotsDeleted(transaction, proId, condition, now);
   });
+}
+
+/** The delay of one day lets an unanswered request expire first. */
+export async function deleteUnusedSlots({ db, clock }: Dependencies): Promise<void> {
+  await db
+    .delete(slots)
+    .where(and(ne(slots.state, 'booked'), lt(slots.end, addMilliseconds(clock.now(), -DAY_MS))));
 }

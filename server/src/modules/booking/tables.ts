@@ -64,6 +64,9 @@ export const slots = pgTable(
     index('slots_held_until_index')
       .on(table.heldUntil)
       .where(sql`held_until is not null`),
+    index('slots_unbooked_end_index')
+      .on(table.end)
+      .where(sql`state <> 'booked'`),
   ],
 );
 
@@ -72,15 +75,12 @@ export const bookings = pgTable(
   {
     /** Chosen by the app, so that a retried request finds the first result. */
     id: uuid().primaryKey(),
-    slotId: uuid()
-      .notNull()
-      .references(() => slots.id, { onDelete: 'cascade' }),
+    slotId: uuid().references(() => slots.id, { onDelete: 'set null' }),
     memberId: uuid()
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
-    proId: uuid()
-      .notNull()
-      .references(() => professionals.id, { onDelete: 'cascade' }),
+    /** Null after the professional's purge, since the booking is also the member's history. */
+    proId: uuid().references(() => professionals.id, { onDelete: 'set null' }),
     topic: text({ enum: BOOKING_TOPICS }).notNull(),
     country: text({ enum: COUNTRIES }).notNull(),
     // Copied from the slot, where they never change.

@@ -4,6 +4,7 @@ import type { Queryable } from '../../db/database.ts';
 import { isOpenBooking } from '../../shared/booking.ts';
 import { users } from '../account/tables.ts';
 import { createBookingError } from './errors.ts';
+import { listParticipantIds } from './locks.ts';
 import { bookings, slots, type BookingRow } from './tables.ts';
 import { findDeadline, type Transition } from './transitions.ts';
 
@@ -32,7 +33,7 @@ export async function updateBooking(
     .update(bookings)
     .set({ ...changes, deadlineAt })
     .where(eq(bookings.id, booking.id));
-  await incrementBookingsRevision(transaction, [booking.memberId, booking.proId]);
+  await incrementBookingsRevision(transaction, listParticipantIds(booking));
   await transaction.execute(sql`select pg_notify(${BOOKING_CHANGE_CHANNEL}, ${booking.id})`);
 }
 
@@ -54,8 +55,10 @@ export async function applyTransition(
     reason: reason ?? null,
     endedAt: isOpenBooking({ state: to }) ? null : now,
   });
-  await transaction
-    .update(slots)
-    .set(slot === 'deleted' ? { deletedAt: now } : { state: slot })
-    .where(eq(slots.id, booking.slotId));
+  if (booking.slotId) {
+    await transaction
+      .update(slots)
+      .set(slot === 'deleted' ? { deletedAt: now } : { state: slot })
+      .where(eq(slots.id, booking.slotId));
+  }
 }

@@ -4,8 +4,9 @@ import { describe, expect, it } from 'vitest';
 
 import { createRoomFactories } from '../../../test/roomClient.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';
+import { MESSAGE_PAGE_SIZE } from '../../shared/consultation.ts';
 import { MINUTE_MS } from '../../shared/time.ts';
-import { MAX_ROOM_MESSAGE_COUNT, MESSAGE_PAGE_SIZE } from './messages.ts';
+import { MAX_ROOM_MESSAGE_COUNT } from './messages.ts';
 import { deleteExpiredSignals } from './signals.ts';
 import { roomMessages, roomSignals } from './tables.ts';
 

@@ -1,7 +1,8 @@
 import { and, eq, gt, max } from 'drizzle-orm';
 
 import { getOnlyRow, type Queryable } from '../../db/database.ts';
-import { canJoinBooking, getJoinOpeningTime } from '../../shared/bookingTimes.ts';
+import { canJoinBooking, getJoinOpeningTime, hasAnyoneJoined } from '../../shared/bookingTimes.ts';
+import { MESSAGE_PAGE_SIZE } from '../../shared/consultation.ts';
 import { addMilliseconds, HOUR_MS } from '../../shared/time.ts';
 import { recordActivity } from '../booking/attendance.ts';
 import { lockBooking } from '../booking/locks.ts';
@@ -12,7 +13,6 @@ import { roomMessages, type MessageRow } from './tables.ts';
 
 const LATE_DELIVERY_WINDOW_MS = 24 * HOUR_MS;
 export const MAX_ROOM_MESSAGE_COUNT = 5000;
-export const MESSAGE_PAGE_SIZE = 100;
 
 type MessageResult = MessageAck['result'];
 
@@ -24,8 +24,11 @@ function canAcceptMessage(booking: BookingRow, sentAt: Date, now: Date): boolean
   if (!endedAt) {
     return canJoinBooking(booking, now);
   }
-  const wasEntered = booking.memberJoinedAt !== null || booking.proJoinedAt !== null;
-  return wasEntered && sentAt <= endedAt && now < addMilliseconds(endedAt, LATE_DELIVERY_WINDOW_MS);
+  return (
+    hasAnyoneJoined(booking) &&
+    sentAt <= endedAt &&
+    now < addMilliseconds(endedAt, LATE_DELIVERY_WINDOW_MS)
+  );
 }
 
 /** A phone's clock can be wrong: no message is dated before the room opened or in the future. */
@@ -52,7 +55,7 @@ export async function postponeIdleTimeout(
 /** Resolves after the commit. `senderId` must be a participant. A repeated id gets its first result. */
 export async function storeMessage(
   db: Queryable,
-  { bookingId, senderId }: Pick<MessageRow, 'bookingId' | 'senderId'>,
+  { bookingId, senderId }: { bookingId: string; senderId: string },
   { id, body, sentAt }: NewMessage,
   now: Date,
 ): Promise<MessageAck> {

@@ -14,6 +14,7 @@ import {
 
 import { INSTANT } from '../../db/columns.ts';
 import { ROLES } from '../../shared/profile.ts';
+import { users } from '../account/tables.ts';
 import { sessions } from '../auth/tables.ts';
 import { bookings } from '../booking/tables.ts';
 import type { CallSignal } from './events.ts';
@@ -32,14 +33,15 @@ export const roomMessages = pgTable(
     sequence: integer().notNull(),
     /** Chosen by the app, so that a resent message is stored once. */
     id: uuid().notNull(),
-    /** One of the booking's participants. Deleting either user deletes the booking. */
-    senderId: uuid().notNull(),
+    /** Null after the professional's purge. The member's purge deletes the booking. */
+    senderId: uuid().references(() => users.id, { onDelete: 'set null' }),
     body: text().notNull(),
     sentAt: timestamp(INSTANT).notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.bookingId, table.sequence] }),
     unique('room_messages_booking_id_id_unique').on(table.bookingId, table.id),
+    index('room_messages_sender_id_index').on(table.senderId),
   ],
 );
 

@@ -1,4 +1,3 @@
-import { isOpenBooking } from '@shared/booking';
 import { canCancelBooking, getCancellationCutoff } from '@shared/bookingTimes';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
@@ -19,7 +18,8 @@ import { useShowError } from '@/hooks/useAction';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useServerNow } from '@/hooks/useNow';
 import { useStoredValue } from '@/hooks/useStoredValue';
-import type { Booking } from '@/lib/booking/bookings';
+import { isUpcomingBooking, type Booking } from '@/lib/booking/bookings';
+import { getProfessionalName } from '@/lib/booking/describeBooking';
 import { useAccount } from '@/providers/AccountProvider';
 import { BOOKING_CACHE, markBookingRead } from '@/stores/booking/bookingCache';
 
@@ -54,7 +54,8 @@ function Appointment({ booking }: { booking: Booking }): ReactElement {
   const account = useAccount();
   const showError = useShowError();
   const { explanation } = useBookingTexts(booking);
-  const { displayName, specialty } = booking.professional;
+  const isUpcoming = isUpcomingBooking(booking, useServerNow());
+  const specialty = booking.professional?.specialty;
   useBookingPolling(booking.state === 'requested');
 
   const isUnread = useStoredValue(BOOKING_CACHE).unreadIds.includes(booking.id);
@@ -70,8 +71,8 @@ function Appointment({ booking }: { booking: Booking }): ReactElement {
         booking={booking}
         person={{
           picture: <ProfessionalAvatar specialty={specialty} size={76} />,
-          title: displayName,
-          subtitle: t(`booking.specialties.${specialty}`),
+          title: getProfessionalName(t, booking),
+          subtitle: specialty && t(`booking.specialties.${specialty}`),
         }}
       />
       {booking.state === 'done' ? (
@@ -84,7 +85,7 @@ function Appointment({ booking }: { booking: Booking }): ReactElement {
         <Notice accent={booking.state === 'confirmed' ? 'primary' : 'warning'} text={explanation} />
       )}
       <TranscriptLink booking={booking} />
-      {isOpenBooking(booking) ? (
+      {isUpcoming ? (
         <OpenBookingActions booking={booking} />
       ) : (
         <Button

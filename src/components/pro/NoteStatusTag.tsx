@@ -1,0 +1,20 @@
+import { canEditNote } from '@shared/bookingTimes';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Tag } from '@/components/Tag';
+import { useSharedNote, useUnsharedNote } from '@/hooks/consultation/useSharedNote';
+import { useServerNow } from '@/hooks/useNow';
+import type { Booking } from '@/lib/booking/bookings';
+
+/** Marks a note that the member has not yet received, while it can still reach her. */
+export function NoteStatusTag({ booking }: { booking: Booking }): ReactElement | null {
+  const { t } = useTranslation();
+  const isEditable = canEditNote(booking, useServerNow());
+  const { isPending } = useSharedNote(booking);
+  const draft = useUnsharedNote(booking);
+  if (isEditable && draft !== null) {
+    return <Tag accent="warning" icon="edit-3" label={t('pro.day.noteUnshared')} />;
+  }
+  return isPending ? <Tag accent="warning" icon="clock" label={t('pro.day.notePending')} /> : null;
+}
