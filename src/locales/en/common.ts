@@ -8,7 +8,6 @@ export const common: typeof fr.common = {
   close: 'Close',
   continue: 'Continue',
   delete: 'Delete',
-  edit: 'Edit',
   retry: 'Try again',
   save: 'Save',
   undo: 'Undo',

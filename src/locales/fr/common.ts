@@ -6,7 +6,6 @@ export const common = {
   close: 'Fermer',
   continue: 'Continuer',
   delete: 'Supprimer',
-  edit: 'Modifier',
   retry: 'Réessayer',
   save: 'Enregistrer',
   undo: 'Rétablir',
