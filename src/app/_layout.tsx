@@ -6,16 +6,13 @@ import { useFonts } from 'expo-font';
 import { Stack, type ErrorBoundaryProps } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
-import { Signpost } from '@/components/illustrations/Signpost';
+import { CrashScreen } from '@/components/CrashScreen';
 import { LockGate } from '@/components/privacy/LockGate';
 import { SessionBoundary } from '@/components/privacy/SessionBoundary';
-import { Screen } from '@/components/Screen';
-import { StatusView } from '@/components/StatusView';
 import { UnreadableDataScreen } from '@/components/sync/UnreadableDataScreen';
 import { useStackOptions } from '@/hooks/useStackOptions';
 import { useRuntime, useServices } from '@/providers/RuntimeProvider';
@@ -29,19 +26,11 @@ const FONT_ASSETS = {
 };
 
 export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
-  const { t } = useTranslation();
   const { system } = useServices();
   useEffect(() => system.hideSplashScreen(), [system]);
   return (
     <KeyboardProvider>
-      <Screen isCentered>
-        <StatusView
-          illustration={Signpost}
-          title={t('common.crash.title')}
-          message={t('common.crash.message')}
-          action={{ label: t('common.retry'), icon: 'refresh-cw', onPress: retry }}
-        />
-      </Screen>
+      <CrashScreen onRetry={retry} />
     </KeyboardProvider>
   );
 }

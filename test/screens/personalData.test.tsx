@@ -9,6 +9,8 @@ import {
 import { tapControl } from '@test/renderApp';
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { getThreadStore } from '@/stores/assistant/threadStore';
+
 const SHARE = 'Créer et partager le fichier';
 const SERVER_DATA = { bookings: [{ topic: 'advice' }] };
 
@@ -126,10 +128,13 @@ describe('deletion', () => {
 });
 
 describe('sign-out', () => {
-  it('warns about unsynced records', async () => {
+  it.each([
+    ['an unsynced record', (app) => app.saveRecord('cycleEntry', buildCycleEntry('2027-02-01'))],
+    ['an assistant thread cleared offline', (app) => getThreadStore(app.account).clearThread()],
+  ])('warns about %s', async (_description, makeChange) => {
     const app = await renderMemberApp('/settings');
     await app.setSwitch('network', 'offline');
-    await app.saveRecord('cycleEntry', buildCycleEntry('2027-02-01'));
+    await makeChange(app);
 
     await tapControl('Me déconnecter');
 

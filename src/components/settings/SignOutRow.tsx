@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import { Dialog } from '@/components/Dialog';
 import { IconCircle } from '@/components/Icon';
@@ -9,14 +10,18 @@ import { useUnsentCount } from '@/hooks/consultation/useUnsentCount';
 import { useLockState } from '@/hooks/privacy/useLock';
 import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
 import { useAction } from '@/hooks/useAction';
+import { useAccount } from '@/providers/AccountProvider';
 import { useRuntime } from '@/providers/RuntimeProvider';
+import { getThreadStore } from '@/stores/assistant/threadStore';
 
 function SignOutDialog({ onDismiss }: { onDismiss(): void }): ReactElement {
   const { t } = useTranslation();
   const { hasPin } = useLockState();
   const { pendingCount, rejectedCount } = useSyncStatus();
   const signOut = useAction(useRuntime().session.signOut);
-  const unsyncedCount = pendingCount + rejectedCount + useUnsentCount();
+  const thread = useStore(getThreadStore(useAccount()));
+  const unsyncedCount =
+    pendingCount + rejectedCount + useUnsentCount() + Number(thread.isDeletionPending);
 
   return (
     <Dialog

@@ -1,5 +1,6 @@
 import type { Services } from '@/services/Services';
 
+import { cancelAccountNotifications } from '../reminders/cancelAccountNotifications';
 import { deleteEncryptedStorage } from '../storage/encryptedStorage';
 import { getPinSecretName } from './pinStorage';
 
@@ -16,6 +17,6 @@ export async function wipeAccount(services: Services, accountId: string): Promis
   await Promise.all([
     services.files.deleteAccountFiles(accountId),
     services.exportFiles.deleteFiles(),
-    services.push.cancelAll(),
+    cancelAccountNotifications(services.push, accountId),
   ]);
 }

@@ -22,7 +22,10 @@ export const sessions = pgTable(
     createdAt: timestamp(INSTANT).notNull(),
     lastUsedAt: timestamp(INSTANT).notNull(),
   },
-  (table) => [index('sessions_user_id_index').on(table.userId)],
+  (table) => [
+    index('sessions_user_id_index').on(table.userId),
+    index('sessions_last_used_at_index').on(table.lastUsedAt),
+  ],
 );
 
 export const pins = pgTable('pins', {
