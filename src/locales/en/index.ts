@@ -5,7 +5,7 @@ import { card } from './card';
 import { cardLookup, cardLookupErrors } from './cardLookup';
 import { chat } from './chat';
 import { common, commonErrors } from './common';
-import { consultation, consultationErrors } from './consultation';
+import { consultation } from './consultation';
 import { contraception } from './contraception';
 import { cycle } from './cycle';
 import { home } from './home';
@@ -48,7 +48,6 @@ export const en = {
     ...bookingErrors,
     ...cardLookupErrors,
     ...commonErrors,
-    ...consultationErrors,
     ...onboardingErrors,
     ...privacyErrors,
     ...proErrors,
