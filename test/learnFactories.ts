@@ -49,12 +49,12 @@ export function buildAnnouncement(fields = {}) {
   });
 }
 
-/** Makes the in-memory server report a new content revision and serve these changes. */
-export function publishContent({ server }, items, removedIds = []) {
+/** Makes the in-memory server report a new content revision at which `items` are all that is published. */
+export function publishContent({ server }, items) {
   server.revisions.content += 1;
   server.setHandler('get', '/content', ({ query }) => ({
     items: items.filter((item) => item.language === query.language),
-    removedIds,
+    publishedIds: items.map((item) => item.id),
     cursor: server.revisions.content,
     hasMore: false,
   }));

@@ -1,7 +1,8 @@
 import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 
 import { useAnnouncementScheduling } from '@/hooks/learn/useAnnouncementScheduling';
-import { useDownloadPruning, useLibraryUpdates } from '@/hooks/learn/useLibraryUpdates';
+import { useDownloadPruning } from '@/hooks/learn/useDownloadPruning';
+import { useLibraryUpdates } from '@/hooks/learn/useLibraryUpdates';
 import { usePlayerLifecycle } from '@/hooks/learn/usePlayerLifecycle';
 import { createDownloadStore, type DownloadStore } from '@/stores/learn/downloadStore';
 import { createPlayerStore, type PlayerStore } from '@/stores/learn/playerStore';

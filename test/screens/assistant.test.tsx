@@ -3,6 +3,8 @@ import { buildPregnancy } from '@test/pregnancyFactories';
 import { createTestApp, START_TIME, tapControl, typeText } from '@test/renderApp';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { getThreadStore } from '@/stores/assistant/threadStore';
+
 const GUIDANCE = 'Allez tout de suite au centre de santé le plus proche.';
 const REPLY = {
   kind: 'library',
@@ -99,6 +101,17 @@ describe('a question', () => {
     await askQuestion();
 
     expect(await screen.findByText(/Réessayez dans 10\smin/)).toBeOnTheScreen();
+  });
+
+  it('is not sent again by a sync after the server refused it', async () => {
+    const getReply = jest.fn().mockRejectedValue(new FakeHttpError(429, 'rate_limited', 600));
+    const { app } = await renderAssistant(getReply);
+    await askQuestion();
+    await screen.findByRole('button', { name: 'Réessayer' });
+
+    await act(() => getThreadStore(app.account).syncThread());
+
+    expect(getReply).toHaveBeenCalledTimes(1);
   });
 
   it('waits for the network when she is offline', async () => {

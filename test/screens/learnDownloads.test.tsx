@@ -3,6 +3,8 @@ import { tapControl } from '@test/renderApp';
 import { renderWithContent } from '@test/renderLearn';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { getLibraryStore } from '@/stores/learn/libraryStore';
+
 const EPISODE = buildEpisode();
 const ROUTE = '/learn?section=listen';
 const DOWNLOAD_LABEL = 'Télécharger · 3 Ko';
@@ -75,7 +77,7 @@ describe('a finished download', () => {
     ['replaced', [buildEpisode({ mediaUrl: 'https://media.example.org/corrected.mp3' })]],
   ])('is deleted when its episode is %s', async (_name, items) => {
     const app = await renderDownloadedEpisode();
-    publishContent(app, items, [EPISODE.id]);
+    publishContent(app, items);
 
     await app.syncNow();
 
@@ -89,6 +91,21 @@ describe('a finished download', () => {
     await app.syncNow();
 
     expect(await screen.findByText('Downloaded · 3 KB')).toBeOnTheScreen();
+  });
+
+  it('survives a change to a country whose cached library is older', async () => {
+    const app = await renderWithContent(ROUTE, []);
+    await getLibraryStore(app.runtime, { country: 'BJ', language: 'fr' }).refreshLibrary();
+    publishContent(app, [EPISODE]);
+    await app.syncNow();
+    await tapControl(DOWNLOAD_LABEL);
+    await screen.findByText('Téléchargé · 3 Ko');
+    await app.setSwitch('network', 'offline');
+
+    await act(() => app.account.updateProfile({ country: 'BJ' }));
+    await app.restartProcess();
+
+    expect(listFiles(app)).toHaveLength(1);
   });
 
   it('is offered again when its file has disappeared', async () => {
@@ -133,6 +150,16 @@ describe('an unfinished download leaves no file', () => {
     await app.renderRoute(ROUTE);
 
     await waitFor(() => expect(listFiles(app)).toEqual([]));
+  });
+
+  it('as soon as the host exceeds the announced size', async () => {
+    const app = await renderWithContent(ROUTE, [buildEpisode({ sizeBytes: 1000 })]);
+    await app.setSwitch('downloads', 'stalled');
+
+    await tapControl(/^Télécharger/);
+
+    await screen.findByText(/n’a pas abouti/);
+    expect(listFiles(app)).toEqual([]);
   });
 
   it('when the host sends a truncated file', async () => {

@@ -1,3 +1,4 @@
+import { FakeHttpError } from '@dev/fakes/fakeRouter';
 import {
   buildAnnouncement,
   buildArticle,
@@ -69,6 +70,19 @@ describe('the library', () => {
     await screen.findByText(ARTICLE.title);
 
     expect(app.server.requests).toHaveLength(1);
+  });
+
+  it('arrives when her first sync fails', async () => {
+    const app = createTestApp();
+    publishContent(app, [ARTICLE]);
+    app.server.setHandler('get', '/records', () => {
+      throw new FakeHttpError(500, 'internal_error');
+    });
+    await act(() => app.runtime.session.signIn(app.server.createSession({})));
+
+    await app.renderRoute('/learn');
+
+    expect(await screen.findByText(ARTICLE.title)).toBeOnTheScreen();
   });
 
   it('arrives with the first connection', async () => {

@@ -3,7 +3,7 @@ import type { FakeRouter } from '../fakeRouter';
 export function addContentRoutes(router: FakeRouter): void {
   router.setHandler('get', '/content', () => ({
     items: [],
-    removedIds: [],
+    publishedIds: [],
     cursor: 0,
     hasMore: false,
   }));

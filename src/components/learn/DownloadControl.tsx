@@ -10,6 +10,7 @@ import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
 import { BUTTON_HEIGHT, RADIUS, SPACING } from '@/constants/theme';
+import { useLibrary } from '@/hooks/learn/useLibrary';
 import { useAction } from '@/hooks/useAction';
 import { useStoredValue } from '@/hooks/useStoredValue';
 import { formatSize } from '@/lib/learn/formatMedia';
@@ -98,7 +99,8 @@ export function DownloadControl({ episode }: EpisodeProps): ReactElement {
   const key = getItemKey(episode);
   const transfer = useStore(downloads, (transfers) => transfers[key]);
   const download = findDownload(useStoredValue(DOWNLOADS), key);
-  const downloading = useAction(() => downloads.downloadEpisode(episode));
+  const { library } = useLibrary();
+  const downloading = useAction(() => downloads.downloadEpisode(episode, library.cursor));
 
   if (download) {
     return <CompletedDownload episode={episode} />;

@@ -53,6 +53,8 @@ export function PlayerControls({ episode }: { episode: Episode }): ReactElement 
     <View>
       <Slider
         aria-label={t('learn.player.position')}
+        // The native slider ignores `aria-*` props.
+        accessibilityLabel={t('learn.player.position')}
         aria-valuemin={0}
         aria-valuemax={episode.durationSec}
         aria-valuenow={positionSec}

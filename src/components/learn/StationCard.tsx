@@ -37,7 +37,7 @@ export function StationCard({ station }: { station: MediaItem }): ReactElement {
         )}
       </View>
       <View>
-        <View aria-live="polite" style={styles.titleRow}>
+        <View aria-live="polite" collapsable={false} style={styles.titleRow}>
           <AppText variant="heading" role="heading">
             {station.title}
           </AppText>

@@ -41,10 +41,14 @@ function replaceUnknownTopic(item: ContentItem): ContentItem {
 export function applyContentPage(library: Library, page: Schemas['ContentPage']): Library {
   const wasServerRestored = page.cursor < library.cursor;
   if (wasServerRestored) {
-    return EMPTY_LIBRARY;
+    // The items stay readable while they are fetched again, since the connection may drop.
+    return { ...library, cursor: 0, isComplete: false };
   }
-  const replacedIds = new Set([...page.removedIds, ...page.items.map((item) => item.id)]);
-  const keptItems = library.items.filter((item) => !replacedIds.has(item.id));
+  const replacedIds = new Set(page.items.map((item) => item.id));
+  const publishedIds = page.publishedIds && new Set(page.publishedIds);
+  const keptItems = library.items.filter(
+    ({ id }) => !replacedIds.has(id) && (!publishedIds || publishedIds.has(id)),
+  );
   return {
     ...library,
     items: [...keptItems, ...page.items.map(replaceUnknownTopic)],

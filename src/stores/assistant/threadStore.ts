@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand';
 import { detectEmergency } from '@shared/detectEmergency';
 
 import { readData } from '@/lib/api/client';
+import { isConnectionError } from '@/lib/api/RequestError';
 import { appendTurn, isUnanswered, mergeTurns, type LocalTurn } from '@/lib/assistant/thread';
 import { createTaskQueue } from '@/lib/createTaskQueue';
 import { findActivePregnancy } from '@/lib/pregnancy/pregnancyState';
@@ -28,7 +29,7 @@ export interface ThreadStore extends StoreApi<ThreadState> {
   addQuestion(id: string, body: string): Promise<void>;
   /** Records a failure in `requests` instead of rejecting. */
   sendTurn(id: string): Promise<void>;
-  /** Downloads the thread if it changed, and sends the unanswered questions. */
+  /** Downloads the thread if it changed, and sends the questions that the server has not refused. */
   syncThread(): Promise<void>;
   clearThread(): Promise<void>;
   sendDeletion(): Promise<void>;
@@ -110,6 +111,12 @@ function createThreadStore({
     }
   }
 
+  /** A refusal marks the server reachable, which starts a sync, so resending it there could loop. */
+  function isRefused(id: string): boolean {
+    const request = store.getState().requests[id];
+    return request?.status === 'failed' && !isConnectionError(request.error);
+  }
+
   async function sendTurn(id: string): Promise<void> {
     if (store.getState().requests[id]?.status === 'sending') {
       return;
@@ -138,7 +145,9 @@ function createThreadStore({
       return updateThread({ turns: appendTurn(store.getState().turns, turn) });
     },
     async syncThread() {
-      const unansweredTurns = store.getState().turns.filter(isUnanswered);
+      const unansweredTurns = store
+        .getState()
+        .turns.filter((turn) => isUnanswered(turn) && !isRefused(turn.id));
       await Promise.all([
         enqueueTask(downloadTurns),
         ...unansweredTurns.map((turn) => sendTurn(turn.id)),

@@ -51,7 +51,7 @@ it('shows an announcement once across restarts', async () => {
 it('cancels the notification of an unpublished announcement', async () => {
   const app = await createSubscriber();
   await runBackgroundTask(app);
-  publishContent(app, [], [buildAnnouncement().id]);
+  publishContent(app, []);
 
   await runBackgroundTask(app);
 

@@ -17,6 +17,8 @@ export interface Download {
   /** A copy, so that the download stays listed after a change of language or country. */
   episode: Episode;
   fileName: string;
+  /** The cursor of the library that listed the episode. An older library cannot withdraw it. */
+  libraryCursor: number;
 }
 
 /** Lists complete files only. Any other file in the account's directory is deleted. */
@@ -25,10 +27,16 @@ export const DOWNLOADS: StoredValue<Download[]> = { key: 'downloads', initialVal
 export type Transfer =
   { status: 'running'; progress: number } | { status: 'interrupted' | 'storageFull' };
 
+interface RunningDownload {
+  fileName: string;
+  controller: AbortController;
+  isCancelled: boolean;
+}
+
 /** The state holds unfinished transfers by item key. */
 export interface DownloadStore extends StoreApi<Partial<Record<string, Transfer>>> {
   /** A failure goes to the episode's transfer, and leaves no file. */
-  downloadEpisode(episode: Episode): Promise<void>;
+  downloadEpisode(episode: Episode, libraryCursor: number): Promise<void>;
   cancelDownload(episode: Episode): void;
   cancelAllDownloads(): void;
   deleteDownload(episode: Episode): Promise<void>;
@@ -40,14 +48,25 @@ export function findDownload(downloads: Download[], itemKey: string): Download |
   return downloads.find((download) => getItemKey(download.episode) === itemKey);
 }
 
-function isOutdated(episode: Episode, library: Library, locale: LibraryLocale): boolean {
+function isOutdated(
+  { episode, libraryCursor }: Download,
+  library: Library,
+  locale: LibraryLocale,
+): boolean {
   const belongsToLibrary =
     episode.language === locale.language && ['all', locale.country].includes(episode.country);
   const isPublished = library.items.some(
     ({ id, mediaUrl, sizeBytes }) =>
       id === episode.id && mediaUrl === episode.mediaUrl && sizeBytes === episode.sizeBytes,
   );
-  return library.isComplete && belongsToLibrary && !isPublished;
+  return library.isComplete && library.cursor >= libraryCursor && belongsToLibrary && !isPublished;
+}
+
+function cancelRunningDownload(running: RunningDownload | undefined): void {
+  if (running) {
+    running.isCancelled = true;
+    running.controller.abort();
+  }
 }
 
 export function createDownloadStore(
@@ -55,16 +74,21 @@ export function createDownloadStore(
   { id: accountId, values }: Account,
 ): DownloadStore {
   const store = createStore<Partial<Record<string, Transfer>>>(() => ({}));
-  const runningByKey = new Map<string, { fileName: string; controller: AbortController }>();
+  const runningByKey = new Map<string, RunningDownload>();
 
   function hasSpaceFor({ sizeBytes }: Episode): boolean {
     return files.getFreeByteCount() >= sizeBytes + RESERVED_BYTE_COUNT;
   }
 
-  async function saveDownload(download: Download, signal: AbortSignal): Promise<void> {
+  async function saveDownload(download: Download, controller: AbortController): Promise<void> {
     const { episode, fileName } = download;
     function reportProgress(byteCount: number): void {
-      const progress = Math.min(1, byteCount / episode.sizeBytes);
+      // A wrong address, such as a live stream's, would otherwise spend her data without end.
+      if (byteCount > episode.sizeBytes) {
+        controller.abort();
+        return;
+      }
+      const progress = byteCount / episode.sizeBytes;
       store.setState({ [getItemKey(episode)]: { status: 'running', progress } });
     }
 
@@ -73,7 +97,7 @@ export function createDownloadStore(
       accountId,
       fileName,
       url: episode.mediaUrl,
-      signal,
+      signal: controller.signal,
       onProgress: reportProgress,
     });
     if (byteCount !== episode.sizeBytes) {
@@ -82,7 +106,7 @@ export function createDownloadStore(
     await values.updateValue(DOWNLOADS, (downloads) => [...downloads, download]);
   }
 
-  async function downloadEpisode(episode: Episode): Promise<void> {
+  async function downloadEpisode(episode: Episode, libraryCursor: number): Promise<void> {
     const key = getItemKey(episode);
     if (runningByKey.has(key) || findDownload(values.getValue(DOWNLOADS), key)) {
       return;
@@ -93,18 +117,18 @@ export function createDownloadStore(
     }
     const extension = AUDIO_EXTENSION_PATTERN.exec(episode.mediaUrl.toLowerCase())?.[0] ?? '.mp3';
     const fileName = crypto.generateUuid() + extension;
-    const controller = new AbortController();
-    runningByKey.set(key, { fileName, controller });
+    const running = { fileName, controller: new AbortController(), isCancelled: false };
+    runningByKey.set(key, running);
     let failure: Transfer | undefined;
     try {
-      await saveDownload({ episode, fileName }, controller.signal);
+      await saveDownload({ episode, fileName, libraryCursor }, running.controller);
     } catch (error) {
       const isStorageFull = error instanceof StorageWriteError || !hasSpaceFor(episode);
       failure = { status: isStorageFull ? 'storageFull' : 'interrupted' };
       await files.deleteAccountFile(accountId, fileName);
     } finally {
       runningByKey.delete(key);
-      store.setState({ [key]: controller.signal.aborted ? undefined : failure });
+      store.setState({ [key]: running.isCancelled ? undefined : failure });
     }
   }
 
@@ -120,7 +144,7 @@ export function createDownloadStore(
     const downloads = values.getValue(DOWNLOADS);
     const fileNames = await files.listAccountFiles(accountId);
     for (const download of downloads) {
-      if (!fileNames.includes(download.fileName) || isOutdated(download.episode, library, locale)) {
+      if (!fileNames.includes(download.fileName) || isOutdated(download, library, locale)) {
         await removeDownload(download);
       }
     }
@@ -136,8 +160,8 @@ export function createDownloadStore(
     ...store,
     downloadEpisode,
     pruneDownloads,
-    cancelDownload: (episode) => runningByKey.get(getItemKey(episode))?.controller.abort(),
-    cancelAllDownloads: () => runningByKey.forEach(({ controller }) => controller.abort()),
+    cancelDownload: (episode) => cancelRunningDownload(runningByKey.get(getItemKey(episode))),
+    cancelAllDownloads: () => runningByKey.forEach(cancelRunningDownload),
     async deleteDownload(episode) {
       const download = findDownload(values.getValue(DOWNLOADS), getItemKey(episode));
       if (download) {

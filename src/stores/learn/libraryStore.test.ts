@@ -33,7 +33,7 @@ it('keeps the library across a restart without a network', async () => {
 it('applies additions and removals', async () => {
   const app = await createAppWithCachedArticle();
 
-  publishContent(app, [buildArticle({ id: 'b' })], ['a']);
+  publishContent(app, [buildArticle({ id: 'b' })]);
 
   expect(await refreshIds(app)).toEqual(['b']);
 });
@@ -42,7 +42,7 @@ it('resumes an interrupted first download after its last saved page', async () =
   const app = createTestApp();
   app.server.setHandler('get', '/content', () => {
     app.phone.setSwitch('network', 'offline');
-    return { items: [buildArticle()], removedIds: [], cursor: 7, hasMore: true };
+    return { items: [buildArticle()], cursor: 7, hasMore: true };
   });
   await refreshIds(app);
   await app.restartProcess();
@@ -62,6 +62,28 @@ it('starts again when the server was restored from a backup', async () => {
   publishContent(app, [buildArticle({ id: 'a' })]);
 
   expect(await refreshIds(app)).toEqual(['a']);
+});
+
+it('keeps the library when the connection drops right after a restore', async () => {
+  const app = await createAppWithCachedArticle();
+  app.server.setHandler('get', '/content', () => {
+    app.phone.setSwitch('network', 'offline');
+    return { items: [], cursor: 0, hasMore: false };
+  });
+
+  expect(await refreshIds(app)).toEqual(['a']);
+});
+
+it('keeps an unchanged item that is still published', async () => {
+  const app = await createAppWithCachedArticle();
+  app.server.setHandler('get', '/content', () => ({
+    items: [buildArticle({ id: 'b' })],
+    publishedIds: ['a', 'b'],
+    cursor: 2,
+    hasMore: false,
+  }));
+
+  expect(await refreshIds(app)).toEqual(['a', 'b']);
 });
 
 it.each(['{"formatVersion":1,"it', '{"formatVersion":99}'])(

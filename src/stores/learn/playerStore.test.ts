@@ -51,7 +51,7 @@ it('reports offline when the buffer of a streamed episode runs out without a net
 it('continues from the file when an episode was downloaded while it streamed', async () => {
   const { app, audio } = await startPlayer(buildEpisode());
   audio.emitStatus('playing', 40);
-  await createDownloadStore(app.services, app.account).downloadEpisode(buildEpisode());
+  await createDownloadStore(app.services, app.account).downloadEpisode(buildEpisode(), 1);
   app.phone.setSwitch('network', 'offline');
 
   audio.emitStatus('buffering');

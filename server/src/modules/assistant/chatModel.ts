@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Config } from '../../config.ts';
 
 /** Leaves time, inside the app's 10 s, to answer from the library over a slow connection. */
-export const MODEL_TIMEOUT_MS = 7000;
+const MODEL_TIMEOUT_MS = 7000;
 const MAX_REPLY_TOKEN_COUNT = 350;
 const TEMPERATURE = 0.2;
 

@@ -1,8 +1,8 @@
-import { and, asc, eq, gt, lte } from 'drizzle-orm';
+import { and, asc, eq, gt, inArray, lte, ne, or, type SQL } from 'drizzle-orm';
 
 import type { Dependencies } from '../../dependencies.ts';
 import { ANNOUNCEMENT_LIFETIME_MS } from '../../shared/content.ts';
-import type { Country } from '../../shared/profile.ts';
+import { addMilliseconds } from '../../shared/time.ts';
 import { parseMarkdown } from './markdown.ts';
 import { refreshContentRevision } from './revision.ts';
 import type { ContentItem, ContentPage, ContentQuery } from './schemas.ts';
@@ -12,10 +12,16 @@ const MAX_PAGE_ROW_COUNT = 50;
 /** Uncompressed. About 10 KB compressed, which 2G transfers inside the app's timeout. */
 const MAX_PAGE_BYTES = 32_000;
 
-function isVisible(row: ContentRow, country: Country, now: Date): boolean {
-  const ageMs = now.getTime() - row.publishedAt.getTime();
-  const isExpired = row.kind === 'announcement' && ageMs >= ANNOUNCEMENT_LIFETIME_MS;
-  return row.isPublished && !isExpired && (row.country === 'all' || row.country === country);
+function buildVisibilityCondition({ country, language }: ContentQuery, now: Date): SQL | undefined {
+  return and(
+    eq(contentItems.isPublished, true),
+    eq(contentItems.language, language),
+    inArray(contentItems.country, ['all', country]),
+    or(
+      ne(contentItems.kind, 'announcement'),
+      gt(contentItems.publishedAt, addMilliseconds(now, -ANNOUNCEMENT_LIFETIME_MS)),
+    ),
+  );
 }
 
 function serializeItem({ isPublished, revision, ...row }: ContentRow): ContentItem {
@@ -24,41 +30,41 @@ function serializeItem({ isPublished, revision, ...row }: ContentRow): ContentIt
 
 export async function listContent(
   dependencies: Dependencies,
-  { country, language, cursor }: ContentQuery,
+  query: ContentQuery,
 ): Promise<ContentPage> {
+  const { db, clock } = dependencies;
   // Read first, so that the returned cursor never skips an import that commits meanwhile.
   const latestRevision = await refreshContentRevision(dependencies);
-  const page: ContentPage = { items: [], removedIds: [], cursor: latestRevision, hasMore: false };
-  if (cursor >= latestRevision) {
-    return page;
+  if (query.cursor > 0 && query.cursor >= latestRevision) {
+    return { items: [], cursor: latestRevision, hasMore: false };
   }
-  const rows = await dependencies.db
+  const isVisible = buildVisibilityCondition(query, clock.now());
+  const { id, revision } = contentItems;
+  const rows = await db
     .select()
     .from(contentItems)
-    .where(
-      and(
-        eq(contentItems.language, language),
-        gt(contentItems.revision, cursor),
-        lte(contentItems.revision, latestRevision),
-      ),
-    )
-    .orderBy(asc(contentItems.revision))
+    .where(and(isVisible, gt(revision, query.cursor), lte(revision, latestRevision)))
+    .orderBy(asc(revision))
     .limit(MAX_PAGE_ROW_COUNT + 1);
 
+  const items: ContentItem[] = [];
   let byteCount = 0;
   for (const [index, row] of rows.entries()) {
-    const item = isVisible(row, country, dependencies.clock.now()) ? serializeItem(row) : null;
-    byteCount += Buffer.byteLength(JSON.stringify(item ?? row.id));
+    const item = serializeItem(row);
+    byteCount += Buffer.byteLength(JSON.stringify(item));
     const isPageFull = index === MAX_PAGE_ROW_COUNT || (index > 0 && byteCount > MAX_PAGE_BYTES);
     if (isPageFull) {
-      return { ...page, cursor: row.revision - 1, hasMore: true };
+      return { items, cursor: row.revision - 1, hasMore: true };
     }
-    if (item) {
-      page.items.push(item);
-    } else if (cursor > 0) {
-      // Includes items of other countries: the phone may hold one whose country was edited.
-      page.removedIds.push(row.id);
-    }
+    items.push(item);
   }
-  return page;
+
+  // A list of removals would miss expired announcements, and items that a restore erased.
+  const idRows = await db.select({ id }).from(contentItems).where(isVisible).orderBy(asc(id));
+  return {
+    items,
+    cursor: latestRevision,
+    hasMore: false,
+    publishedIds: idRows.map((row) => row.id),
+  };
 }

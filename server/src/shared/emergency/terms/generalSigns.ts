@@ -136,7 +136,7 @@ export const SWELLING = matchTerms(`
   puff*, edema
 `);
 
-export const SWOLLEN_FACE_OR_HANDS = matchNear(
+const SWOLLEN_FACE_OR_HANDS = matchNear(
   SWELLING,
   matchTerms(`
     visage, figure, main|mains, doigt*, yeux, paupiere*, partout, tout .. corps, face, hand|hands,

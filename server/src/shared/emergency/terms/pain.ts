@@ -39,7 +39,7 @@ export const SEVERE_HEADACHE = matchAny(
   ),
 );
 
-export const CHEST_PAIN = matchUnless(
+const CHEST_PAIN = matchUnless(
   matchNear(
     matchTerms('poitrine, thora*, chest'),
     matchAny(
