@@ -47,7 +47,10 @@ test('urgent help: alert', async ({ device, captureScreen }) => {
   await captureScreen('urgent-alert-home', device.getControl(t('urgentHelp.alert.dismiss')));
 
   await device.page.evaluate(() => {
-    window.preview.services.system.openDialer = () => Promise.reject(new Error('no dialer'));
+    // The fake dialer only records an event, so this makes it reject.
+    window.preview.phone.recordEvent = () => {
+      throw new Error('no dialer');
+    };
   });
   await device.tapControl(/180/);
   await captureScreen(

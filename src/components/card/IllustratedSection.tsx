@@ -23,7 +23,7 @@ export function IllustratedSection({
     <Card>
       <View style={styles.header}>
         <Picture size={64} />
-        <View aria-live="polite" style={styles.texts}>
+        <View collapsable={false} aria-live="polite" style={styles.texts}>
           <AppText variant="heading" role="heading">
             {title}
           </AppText>

@@ -27,7 +27,7 @@ export function TagScanSheet({ status, startScan, closeScan }: TagScan): ReactEl
   const canRetry = status !== 'waiting' && status !== 'written' && status !== 'missing';
   return (
     <Sheet onDismiss={closeScan}>
-      <View aria-live="polite">
+      <View collapsable={false} aria-live="polite">
         <StatusView
           illustration={ILLUSTRATIONS[status] ?? TagFailure}
           title={t(`card.scan.${status}.title`)}

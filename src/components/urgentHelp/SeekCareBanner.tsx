@@ -19,7 +19,7 @@ export function SeekCareBanner({ title, message, children }: SeekCareBannerProps
   const { t } = useTranslation();
   return (
     <DangerCard>
-      <View role="alert" aria-live="polite" style={styles.headline}>
+      <View role="alert" collapsable={false} aria-live="polite" style={styles.headline}>
         <HealthCentre size={88} />
         <AppText variant="heading" role="heading" color="danger">
           {title ?? t('urgentHelp.seekCare.title')}

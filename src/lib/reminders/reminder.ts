@@ -28,5 +28,8 @@ export interface ReminderSources {
   records: RecordSnapshot;
   /** Her requested and confirmed bookings. */
   openBookings: readonly { id: string; start: string }[];
+  /** The device time. */
   now: Date;
+  /** Server time minus device time. */
+  clockOffsetMs: number;
 }

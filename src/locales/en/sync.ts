@@ -7,7 +7,7 @@ export const sync: typeof fr.sync = {
   pending_other: '{{count}} changes are waiting on this phone.',
   rejected_one: '{{count}} change could not be backed up online. It stays on this phone.',
   rejected_other: '{{count}} changes could not be backed up online. They stay on this phone.',
-  rejectedTag: 'Not backed up online',
+  rejectedTag: 'Not backed up',
   clock: {
     title: 'Check the phone’s date',
     message: 'The date or time looks wrong. Correct it to get accurate predictions and reminders.',

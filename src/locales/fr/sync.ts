@@ -7,7 +7,7 @@ export const sync = {
     '{{count}} changement n’a pas pu être sauvegardé en ligne. Il reste sur ce téléphone.',
   rejected_other:
     '{{count}} changements n’ont pas pu être sauvegardés en ligne. Ils restent sur ce téléphone.',
-  rejectedTag: 'Non sauvegardé en ligne',
+  rejectedTag: 'Non sauvegardé',
   clock: {
     title: 'Vérifiez la date du téléphone',
     message:
