@@ -2,7 +2,7 @@ export interface BiometricService {
   /** True when the phone has a sensor with an enrolled fingerprint or face. */
   isAvailable(): Promise<boolean>;
   /** Resolves with whether the sensor accepted. It never offers the phone's passcode. */
-  authenticate(labels: { promptMessage: string; cancelLabel: string }): Promise<boolean>;
+  authenticateUser(labels: { promptMessage: string; cancelLabel: string }): Promise<boolean>;
 }
 
 export interface ExportFileService {

@@ -15,7 +15,7 @@ export function createFakePrivacyServices(phone: FakePhone): PrivacyServices {
     deviceName: 'TECNO Spark 10',
     biometrics: {
       isAvailable: async () => getSensorState() !== 'missing',
-      authenticate: async () => getSensorState() === 'accepts',
+      authenticateUser: async () => getSensorState() === 'accepts',
     },
     exportFiles: {
       async shareFile(fileName, content) {

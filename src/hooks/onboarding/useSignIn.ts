@@ -49,7 +49,7 @@ export function useSignIn(answers: WelcomeAnswers): SignInFlow {
     }
   });
 
-  async function authenticate(proof: IdentifierProof, pin?: string): Promise<void> {
+  async function submitCredentials(proof: IdentifierProof, pin?: string): Promise<void> {
     // A deletion that arrived after this sign-in would erase what she enters next.
     await deletions.sendRequests();
     const deviceName = services.deviceName.slice(0, MAX_DEVICE_NAME_LENGTH);
@@ -71,7 +71,7 @@ export function useSignIn(answers: WelcomeAnswers): SignInFlow {
     },
     async verifyCode(proof) {
       try {
-        await authenticate(proof);
+        await submitCredentials(proof);
       } catch (error) {
         if (!hasErrorCode(error, 'pin_required')) {
           throw error;
@@ -81,7 +81,7 @@ export function useSignIn(answers: WelcomeAnswers): SignInFlow {
     },
     async verifyPin(proof, pin) {
       try {
-        await authenticate(proof, pin);
+        await submitCredentials(proof, pin);
       } catch (error) {
         if (!hasErrorCode(error, 'code_expired', 'code_incorrect')) {
           throw error;

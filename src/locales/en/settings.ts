@@ -120,6 +120,8 @@ export const settings: typeof fr.settings = {
         title: 'On this phone, at once',
         text: 'Your data, reminders and downloads are erased.',
       },
+      proServerText:
+        'Your profile is erased there. Members keep your messages and notes, without your name.',
       bookings: {
         title: 'Your appointments',
         text: 'They are cancelled, and your account closes on all your devices.',

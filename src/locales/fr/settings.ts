@@ -121,6 +121,8 @@ export const settings = {
         title: 'Sur ce téléphone, tout de suite',
         text: 'Vos données, vos rappels et vos téléchargements sont effacés.',
       },
+      proServerText:
+        'Votre profil y est effacé. Les membres gardent vos messages et vos notes, sans votre nom.',
       bookings: {
         title: 'Vos rendez-vous',
         text: 'Ils sont annulés, et votre compte se ferme sur tous vos appareils.',

@@ -19,7 +19,7 @@ export interface LockStore extends StoreApi<LockState> {
   lockApp(): void;
   verifyPin(pin: string): Promise<void>;
   unlockWithPin(pin: string): Promise<void>;
-  unlockWithBiometrics: BiometricService['authenticate'];
+  unlockWithBiometrics: BiometricService['authenticateUser'];
   /** Changes this phone's copy only. Null removes the PIN. */
   storePin(pin: string | null): Promise<void>;
   setBiometricUnlock(isEnabled: boolean): Promise<void>;
@@ -79,7 +79,7 @@ export function createLockStore(services: Services, pins: PinStorage): LockStore
       const accountId = getAccountId();
       const isAccepted =
         store.getState().isBiometricUnlockEnabled &&
-        (await services.biometrics.authenticate(labels));
+        (await services.biometrics.authenticateUser(labels));
       if (isAccepted) {
         unlockAccount(accountId);
       }

@@ -24,7 +24,7 @@ export function requestDeletion({ db, clock }: Dependencies, userId: string): Pr
   });
 }
 
-/** Foreign keys cascade from `users` to every table. One statement per user keeps locks short. */
+/** Foreign keys delete the user's rows, and unlink a professional from her members' bookings. */
 export async function purgeDeletedUsers({ db, clock }: Dependencies): Promise<void> {
   const dueUsers = await db
     .select({ id: users.id })

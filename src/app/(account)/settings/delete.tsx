@@ -19,16 +19,17 @@ import { useRuntime } from '@/providers/RuntimeProvider';
 
 function DeletionForm({ header }: { header: ReactElement }): ReactElement {
   const { t } = useTranslation();
-  const { isGuest } = useAccount();
+  const { isGuest, getProfile } = useAccount();
   const isOnline = useIsOnline();
   const [isConfirming, setIsConfirming] = useState(false);
   const deletion = useAction(useRuntime().session.deleteAccount);
   const variant = isGuest ? 'guest' : 'account';
   const texts = t('settings.deletion.facts', { returnObjects: true });
   const deviceFact: Fact = { icon: 'smartphone', accent: 'danger', ...texts.device };
+  const serverText = getProfile().role === 'pro' ? texts.proServerText : texts.server.text;
   const accountFacts: Fact[] = [
     { icon: 'calendar', accent: 'danger', ...texts.bookings },
-    { icon: 'cloud', accent: 'danger', ...texts.server },
+    { icon: 'cloud', accent: 'danger', title: texts.server.title, text: serverText },
   ];
 
   return (

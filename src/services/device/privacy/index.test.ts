@@ -37,7 +37,7 @@ describe('biometrics', () => {
   });
 
   it("never falls back to the phone's passcode", async () => {
-    await services.biometrics.authenticate(LABELS);
+    await services.biometrics.authenticateUser(LABELS);
 
     expect(LocalAuthentication.authenticateAsync).toHaveBeenCalledWith(
       expect.objectContaining({ disableDeviceFallback: true }),
@@ -45,7 +45,7 @@ describe('biometrics', () => {
   });
 
   it('does not accept a cancelled prompt', async () => {
-    expect(await services.biometrics.authenticate(LABELS)).toBe(false);
+    expect(await services.biometrics.authenticateUser(LABELS)).toBe(false);
   });
 });
 

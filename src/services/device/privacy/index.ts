@@ -14,7 +14,7 @@ const biometrics: BiometricService = {
     const level = await LocalAuthentication.getEnrolledLevelAsync();
     return level === LocalAuthentication.SecurityLevel.BIOMETRIC_STRONG;
   },
-  async authenticate(labels) {
+  async authenticateUser(labels) {
     const result = await LocalAuthentication.authenticateAsync({
       ...labels,
       biometricsSecurityLevel: 'strong',
