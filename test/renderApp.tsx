@@ -78,7 +78,7 @@ export function createTestApp({ time = START_TIME, overrideServices = (_fakes) =
     },
     async continueAsGuest(profile = {}) {
       await runtime.ready;
-      await runtime.device.updateState({ consent: { version: 1, acceptedAt: time } });
+      await runtime.device.updateState({ consent: { version: 1 } });
       await runtime.session.continueAsGuest({
         country: 'TG',
         language: 'fr',

@@ -37,7 +37,7 @@ export class Device {
     await this.page.evaluate(
       async (guestProfile) => {
         const { device, session } = window.preview.runtime;
-        await device.updateState({ consent: { version: 1, acceptedAt: new Date().toISOString() } });
+        await device.updateState({ consent: { version: 1 } });
         await session.continueAsGuest(guestProfile);
       },
       { country: 'TG', language: this.language, ageBand: '20-24', ...profile },
