@@ -61,5 +61,3 @@ export const assistant: typeof fr.assistant = {
     help: 'Where can I find help?',
   },
 };
-
-export const assistantErrors: typeof fr.assistantErrors = {};

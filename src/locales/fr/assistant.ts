@@ -59,5 +59,3 @@ export const assistant = {
     help: 'Où trouver de l’aide ?',
   },
 };
-
-export const assistantErrors = {};
