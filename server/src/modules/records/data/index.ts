@@ -15,8 +15,6 @@ export const recordDataByTypeSchema = z.object({
   ...REMINDER_DATA_SCHEMAS,
 });
 
-export type RecordDataByType = z.infer<typeof recordDataByTypeSchema>;
-
 export const SINGLETON_RECORD_TYPES: ReadonlySet<string> = new Set([
   'contraception',
   'cycleSettings',
