@@ -35,11 +35,11 @@ async function startInstance(databaseUrl: string, requestedPort = 0) {
   });
   const exited = once(child, 'exit');
   const [port] = await once(child, 'message');
-  async function kill() {
+  async function killProcess() {
     child.kill('SIGKILL');
     await exited;
   }
-  return { port, kill };
+  return { port, killProcess };
 }
 
 /** Each socket dies on a seeded received frame, which is lost, like those in flight. */
@@ -97,7 +97,7 @@ async function openRoom({ token, user }, apiUrl: string, bookingId: string, seed
   const room = createRoomStore({ services, connection, account, bookingId }, (error) => {
     throw error;
   });
-  return { role: user.role, room, account, network, close: room.open() };
+  return { role: user.role, room, account, network, close: room.openRoom() };
 }
 
 function listExpectedBodies(role: string) {
@@ -130,7 +130,7 @@ test('1,000 messages arrive once and in order through disconnects and a server c
       }),
     );
     await expect.poll(() => listMessages(clients[0]).length, DELIVERY_TIMEOUT).toBeGreaterThan(300);
-    await instance.kill();
+    await instance.killProcess();
     instance = await startInstance(backend.databaseUrl, instance.port);
     await sending;
     for (const client of clients) {
@@ -143,7 +143,7 @@ test('1,000 messages arrive once and in order through disconnects and a server c
     }
   } finally {
     clients.forEach((client) => client.close());
-    await instance.kill();
+    await instance.killProcess();
   }
 
   const transcript = listMessages(clients[0]);

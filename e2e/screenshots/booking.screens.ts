@@ -18,15 +18,20 @@ function getTimes(device: Device) {
 }
 
 /** A sheet moves when its content loads and after a capture, so a click by position can miss. */
-function pressInSheet(control: Locator) {
-  return control.dispatchEvent('click');
+async function pressInSheet(control: Locator) {
+  await control.click({ trial: true });
+  await control.dispatchEvent('click');
+}
+
+async function selectInSheet(radio: Locator) {
+  await pressInSheet(radio);
+  await expect(radio).toBeChecked();
 }
 
 async function holdTime(device: Device, professionalName: string, timeIndex: number) {
   await device.launchApp('/book?topic=contraception');
   await device.tapControl(professionalName);
-  await pressInSheet(getTimes(device).nth(timeIndex));
-  await expect(getTimes(device).nth(timeIndex)).toBeChecked();
+  await selectInSheet(getTimes(device).nth(timeIndex));
 }
 
 async function createHourlySlots(backend: Backend, professional, hours: number[]) {
@@ -87,7 +92,7 @@ test('booking: nothing available', async ({ backend, device, captureScreen }) =>
   await device.launchApp('/book?topic=sti');
   await captureScreen('booking-no-match', device.getText(t('booking.professionals.empty.title')));
   await device.tapControl(t('booking.filters.anyModeChip'));
-  await pressInSheet(device.getControl(t('booking.modes.video'), 'radio'));
+  await selectInSheet(device.getControl(t('booking.modes.video'), 'radio'));
   await pressInSheet(device.getControl(t('booking.filters.apply')));
   await captureScreen(
     'booking-widen-mode',

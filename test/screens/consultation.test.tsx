@@ -1,4 +1,5 @@
 import { FakeHttpError } from '@dev/fakes/fakeRouter';
+import { setServerBookings } from '@test/bookingFactories';
 import {
   BOOKING_ID,
   buildRoomBooking,
@@ -173,6 +174,26 @@ describe('the end', () => {
     await tapControl('Oui, terminer');
 
     expect(await screen.findByDisplayValue('Repos')).toBeOnTheScreen();
+  });
+
+  it("opens the note editor from the booking's detail", async () => {
+    const { app, echoRoom } = await createRoomApp({ role: 'pro', booking: DONE_FIELDS });
+    setServerBookings(app, [echoRoom.booking]);
+    await app.syncNow();
+    await app.renderRoute(`/bookings/${BOOKING_ID}`);
+
+    await tapControl('Écrire la note');
+
+    expect(await screen.findByLabelText('Vos conseils')).toBeOnTheScreen();
+  });
+
+  it('says that a started consultation was interrupted by a suspension', async () => {
+    const { receiveEvent } = await renderRoom();
+    const fields = { ...DONE_FIELDS, state: 'cancelled', reason: 'pro_unavailable' };
+
+    await receiveEvent({ type: 'session_end', booking: buildRoomBooking(fields) });
+
+    expect(await screen.findByText('La consultation a été interrompue')).toBeOnTheScreen();
   });
 
   it('sends a note shared offline when the network returns', async () => {

@@ -14,13 +14,12 @@ import { capitalizeFirstLetter } from '@/lib/dateFormatter';
 function HoldCountdown({ expiresAt }: { expiresAt: Date }): ReactElement {
   const { t } = useTranslation();
   const remainingMs = expiresAt.getTime() - useNow(SECOND_MS).getTime();
+  if (remainingMs <= 0) {
+    return <Notice accent="danger" icon="alert-circle" text={t('booking.slots.holdExpired')} />;
+  }
   const minutes = Math.floor(remainingMs / MINUTE_MS);
   const seconds = Math.floor((remainingMs % MINUTE_MS) / SECOND_MS);
-  const text =
-    remainingMs > 0
-      ? t('booking.slots.held', { minutes, seconds })
-      : t('booking.slots.holdExpired');
-  return <Notice icon="clock" text={text} />;
+  return <Notice icon="clock" text={t('booking.slots.held', { minutes, seconds })} />;
 }
 
 /** What the member is about to request, and for how long it is held. */

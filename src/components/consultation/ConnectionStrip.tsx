@@ -15,7 +15,11 @@ export function ConnectionStrip({ room, booking }: RoomProps): ReactElement | nu
     return null;
   }
   const cause = hasNetwork ? 'lost' : 'offline';
-  const retry = { icon: 'refresh-cw', label: t('common.retry'), onPress: room.reconnect } as const;
+  const retry = {
+    icon: 'refresh-cw',
+    label: t('common.retry'),
+    onPress: room.restartConnection,
+  } as const;
   return (
     <Strip
       icon="wifi-off"

@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -14,9 +15,13 @@ import { RoomHeader } from './RoomHeader';
 import type { RoomProps } from './RoomProps';
 import { RoomThread } from './RoomThread';
 
+/** `?view=note` opens the professional's note editor first. */
 export function Room(props: RoomProps): ReactElement {
   const { role } = useProfile();
-  const [overlay, setOverlay] = useState<'callChoice' | 'note' | null>(null);
+  const isNoteRequested = useLocalSearchParams().view === 'note' && role === 'pro';
+  const [overlay, setOverlay] = useState<'callChoice' | 'note' | null>(
+    isNoteRequested ? 'note' : null,
+  );
   const isRunning = props.booking.endedAt === null;
   const canCall = isRunning && props.booking.mode === 'video';
 

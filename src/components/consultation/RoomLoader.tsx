@@ -28,7 +28,7 @@ export function RoomLoader({ bookingId }: { bookingId: string }): ReactElement {
   if (!booking) {
     return (
       <Screen header={<BackHeader title={t('consultation.title')} />} isCentered={Boolean(error)}>
-        {error ? <ErrorView error={error} onRetry={room.reconnect} /> : <Skeleton />}
+        {error ? <ErrorView error={error} onRetry={room.restartConnection} /> : <Skeleton />}
       </Screen>
     );
   }

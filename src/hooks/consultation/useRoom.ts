@@ -18,7 +18,7 @@ export function useRoom(bookingId: string): RoomStore {
   );
 
   // A socket counts as attendance and presence, and a relative may be holding the locked phone.
-  useFocusEffect(useCallback(() => (isLocked ? undefined : room.open()), [isLocked, room]));
+  useFocusEffect(useCallback(() => (isLocked ? undefined : room.openRoom()), [isLocked, room]));
 
   return room;
 }

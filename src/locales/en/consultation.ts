@@ -147,5 +147,3 @@ export const consultation: typeof fr.consultation = {
     },
   },
 };
-
-export const consultationErrors: typeof fr.consultationErrors = {};

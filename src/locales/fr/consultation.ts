@@ -143,5 +143,3 @@ export const consultation = {
     },
   },
 };
-
-export const consultationErrors = {};

@@ -42,8 +42,8 @@ interface RoomConnectionHandlers {
 }
 
 export interface RoomConnection {
-  start(): Unsubscribe;
-  reconnect(): void;
+  startConnection(): Unsubscribe;
+  restartConnection(): void;
   downloadPage(afterSequence: number): Promise<Page>;
   sendEvent(event: ClientEvent): void;
 }
@@ -63,7 +63,7 @@ export function createRoomConnection(
   let failureCount = 0;
   let isSocketAllowed = false;
 
-  function disconnect(): void {
+  function closeConnection(): void {
     attempt.abort();
     clearTimeout(timer);
     socket?.close();
@@ -71,11 +71,11 @@ export function createRoomConnection(
   }
 
   function handleFailure(error: unknown): void {
-    disconnect();
+    closeConnection();
     handlers.onDisconnect(error);
     const { isConnected, isForeground } = connection.getState();
     if (isConnected && isForeground && !isUnknownRoomError(error)) {
-      timer = setTimeout(reconnect, getBackoffDelayMs(failureCount, RECONNECT_BACKOFF));
+      timer = setTimeout(restartConnection, getBackoffDelayMs(failureCount, RECONNECT_BACKOFF));
       failureCount += 1;
     }
   }
@@ -115,7 +115,7 @@ export function createRoomConnection(
           handlers.hasEnded() &&
           !connection.getState().isForeground
         ) {
-          disconnect();
+          closeConnection();
         }
       },
       onClose(code) {
@@ -124,7 +124,7 @@ export function createRoomConnection(
         if (code === ROOM_CLOSED_CODE && failureCount === 0) {
           // The consultation ended, which must not look like a network failure.
           failureCount += 1;
-          reconnect();
+          restartConnection();
         } else {
           handleFailure(null);
         }
@@ -135,11 +135,11 @@ export function createRoomConnection(
   function scheduleOpening({ booking, serverTime }: Page): void {
     if (booking.state === 'confirmed') {
       const delayMs = getJoinOpeningTime(booking.start).getTime() - Date.parse(serverTime);
-      timer = setTimeout(reconnect, Math.min(delayMs + SECOND_MS, HOUR_MS));
+      timer = setTimeout(restartConnection, Math.min(delayMs + SECOND_MS, HOUR_MS));
     }
   }
 
-  async function connect(signal: AbortSignal): Promise<void> {
+  async function openConnection(signal: AbortSignal): Promise<void> {
     if (isSocketAllowed) {
       return openSocket();
     }
@@ -159,35 +159,40 @@ export function createRoomConnection(
     await handlers.onRoomClosed();
   }
 
-  function reconnect(): void {
-    disconnect();
+  function restartConnection(): void {
+    closeConnection();
     attempt = new AbortController();
     const { signal } = attempt;
-    connect(signal).catch((error: unknown) => {
+    openConnection(signal).catch((error: unknown) => {
       if (!signal.aborted) {
         handleFailure(error);
       }
     });
   }
 
-  function start(): Unsubscribe {
+  function startConnection(): Unsubscribe {
     const unsubscribe = connection.subscribe((state, previous) => {
       const hasResumed =
         (state.isConnected && !previous.isConnected) ||
         (state.isForeground && !previous.isForeground && !socket);
       if (hasResumed) {
         failureCount = 0;
-        reconnect();
+        restartConnection();
       } else if (socket && previous.isConnected && !state.isConnected) {
         handleFailure(null);
       }
     });
-    reconnect();
+    restartConnection();
     return () => {
       unsubscribe();
-      disconnect();
+      closeConnection();
     };
   }
 
-  return { start, reconnect, downloadPage, sendEvent: (event) => socket?.sendEvent(event) };
+  return {
+    startConnection,
+    restartConnection,
+    downloadPage,
+    sendEvent: (event) => socket?.sendEvent(event),
+  };
 }

@@ -34,8 +34,8 @@ export interface RoomStore extends StoreApi<RoomState> {
   presence: PresenceStore;
   call: CallStore;
   /** Connects until the returned function is called, which also ends any call. */
-  open(): Unsubscribe;
-  reconnect(): void;
+  openRoom(): Unsubscribe;
+  restartConnection(): void;
   loadEarlierMessages(): Promise<void>;
   /** Resolves when the message is on disk. Delivery follows. */
   sendMessage(body: string): Promise<void>;
@@ -162,7 +162,7 @@ export function createRoomStore(
   function openRoom(): Unsubscribe {
     store.setState({ status: 'connecting' });
     const unregisterRoom = registerOpenRoom(account, bookingId);
-    const stopConnection = connection.start();
+    const stopConnection = connection.startConnection();
     return () => {
       call.endCall('hang_up');
       stopConnection();
@@ -177,8 +177,8 @@ export function createRoomStore(
     ...store,
     presence,
     call,
-    open: openRoom,
-    reconnect: connection.reconnect,
+    openRoom,
+    restartConnection: connection.restartConnection,
     async loadEarlierMessages() {
       const omittedCount = Math.max(0, store.getState().omittedCount - MESSAGE_PAGE_SIZE);
       const { messages } = await connection.downloadPage(omittedCount);

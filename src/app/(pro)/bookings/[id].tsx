@@ -37,7 +37,7 @@ function ProBooking({ booking }: { booking: Booking }): ReactElement {
       {state === 'done' && (
         <VisitNoteCard
           booking={booking}
-          onEdit={() => router.navigate(`/consultation/${booking.id}`)}
+          onEdit={() => router.navigate(`/consultation/${booking.id}?view=note`)}
         />
       )}
       <Notice
