@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { useWelcomeAnswers } from '@/hooks/onboarding/useWelcomeAnswers';
 import { useDeviceState } from '@/hooks/useDeviceState';
 import { useRuntime } from '@/providers/RuntimeProvider';
+import { isSessionExpired } from '@/stores/sessionStore';
 
 export default function StartRoute(): ReactElement {
   const session = useStore(useRuntime().session);
@@ -13,8 +14,7 @@ export default function StartRoute(): ReactElement {
   if (session.status === 'active') {
     return <Redirect href={session.account.getProfile().role === 'pro' ? '/day' : '/home'} />;
   }
-  const hasExpired = session.status === 'signedOut' && session.hasExpired;
-  if (localAccounts.length > 0 && !hasExpired) {
+  if (localAccounts.length > 0 && !isSessionExpired(session)) {
     return <Redirect href="/accounts" />;
   }
   return <Redirect href={hasCompletedWelcome ? '/sign-in' : '/welcome'} />;

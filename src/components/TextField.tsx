@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { TYPOGRAPHY } from '@/constants/theme';
+import { useIsLocked } from '@/hooks/privacy/useLock';
 import { createStylesHook, useColors } from '@/providers/ThemeProvider';
 
 import { FormField, useFieldStyles, type FormFieldProps } from './FormField';
@@ -22,6 +23,7 @@ export function TextField({
   const styles = useStyles();
   const fieldStyles = useFieldStyles();
   const colors = useColors();
+  const isLocked = useIsLocked();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <FormField label={label} hint={hint} error={error}>
@@ -32,6 +34,7 @@ export function TextField({
         autoComplete="off"
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.primary}
+        editable={!isLocked}
         {...inputProps}
         onFocus={() => setIsFocused(true)}
         onBlur={(event) => {

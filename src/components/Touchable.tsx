@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
+import { useIsConcealed } from '@/hooks/privacy/useLock';
 import { useServices } from '@/providers/RuntimeProvider';
 
 const ScalingPressable = Animated.createAnimatedComponent(Pressable);
@@ -22,6 +23,8 @@ export function Touchable({
   ...pressableProps
 }: TouchableProps): ReactElement {
   const { system } = useServices();
+  // An external keyboard would otherwise reach the control through the lock screen.
+  const isConcealed = useIsConcealed();
   const pressProgress = useSharedValue(0);
   const pressStyle = useAnimatedStyle(() => ({
     opacity: disabled ? 0.5 : 1 - 0.15 * pressProgress.get(),
@@ -32,7 +35,8 @@ export function Touchable({
     <ScalingPressable
       {...pressableProps}
       role={role}
-      disabled={disabled}
+      disabled={isConcealed || disabled}
+      focusable={!isConcealed}
       style={[style, pressStyle]}
       onPressIn={() => pressProgress.set(withTiming(1, PRESS_TIMING))}
       onPressOut={() => pressProgress.set(withTiming(0, PRESS_TIMING))}

@@ -18,6 +18,8 @@ export interface DeviceState {
   /** The accepted privacy notice. It has no date, which would tell when she began to use the app. */
   consent: { version: number } | null;
   activeAccountId: string | null;
+  /** The last session ended with its records kept, so the app starts at Sign-in. */
+  hasSessionExpired: boolean;
   localAccounts: LocalAccount[];
 }
 
@@ -43,6 +45,7 @@ export function createDeviceStore({ keyValues, system }: Services): DeviceStore 
     ageBand: null,
     consent: null,
     activeAccountId: null,
+    hasSessionExpired: false,
     localAccounts: [],
   }));
 

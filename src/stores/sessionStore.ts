@@ -2,9 +2,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { RequestError } from '@/lib/api/RequestError';
 import { createTaskQueue } from '@/lib/createTaskQueue';
-import { removeLocalAccount } from '@/lib/privacy/localAccounts';
 import type { PinStorage } from '@/lib/privacy/pinStorage';
-import { getTokenSecretName, wipeAccount } from '@/lib/privacy/wipeAccount';
+import { getTokenSecretName } from '@/lib/privacy/wipeAccount';
 import { hasEncryptedStorage } from '@/lib/storage/encryptedStorage';
 import type { Schemas } from '@/types/models';
 
@@ -14,6 +13,7 @@ import { storeGuestProfile, storeSignInResult, type GuestProfile } from './priva
 import {
   createAccountTransitions,
   getActiveAccount,
+  isSessionExpired,
   type SessionDependencies,
   type SessionState,
 } from './privacy/activeAccount';
@@ -21,7 +21,7 @@ import type { DeletionStore } from './privacy/deletionStore';
 import { STORED_PROFILE } from './profileStore';
 import { DANGER_ALERT } from './urgentHelp/dangerAlert';
 
-export { getActiveAccount };
+export { getActiveAccount, isSessionExpired };
 
 interface SignInOptions {
   /** The account's PIN, which the server has accepted. */
@@ -69,7 +69,10 @@ export function createSessionStore(
   }
 
   async function resumeSession(id: string): Promise<void> {
-    await activateAccount({ id, token: await services.secrets.readSecret(getTokenSecretName(id)) });
+    const token = await services.secrets.readSecret(getTokenSecretName(id));
+    const wasWipeInterrupted =
+      (token !== null && deletions.hasRequest(token)) || !(await hasEncryptedStorage(services, id));
+    await (wasWipeInterrupted ? eraseAccount(id) : activateAccount({ id, token }));
   }
 
   async function restoreSession(): Promise<void> {
@@ -77,14 +80,20 @@ export function createSessionStore(
     await Promise.allSettled([deletions.restoreRequests(), services.exportFiles.deleteFiles()]);
     try {
       await device.loadState();
-      const { activeAccountId } = device.getState();
+      const { activeAccountId, hasSessionExpired } = device.getState();
       if (activeAccountId) {
         await resumeSession(activeAccountId);
       } else {
-        store.setState({ status: 'signedOut', hasExpired: false }, true);
+        store.setState({ status: 'signedOut', hasExpired: hasSessionExpired }, true);
       }
     } catch {
-      store.setState({ status: 'unreadable', accountId: device.getState().activeAccountId }, true);
+      // On a full disk, a session that has ended signs out and then fails to record it.
+      if (store.getState().status !== 'signedOut') {
+        store.setState(
+          { status: 'unreadable', accountId: device.getState().activeAccountId },
+          true,
+        );
+      }
     }
   }
 
@@ -111,18 +120,18 @@ export function createSessionStore(
       id: result.user.id,
       token: result.token,
       isPinVerified: true,
+      shouldReplaceGuest: options.shouldAdoptGuestRecords,
       async prepareAccount(account) {
         await pins.writePin(account.id, options.pin ?? null);
         await storeSignInResult(services, account, result);
         if (options.shouldAdoptGuestRecords) {
-          await moveGuestRecords(account);
+          await copyGuestData(account);
         }
       },
     });
   }
 
-  /** The guest is wiped only after its records are stored in `account`. */
-  async function moveGuestRecords(account: Account): Promise<void> {
+  async function copyGuestData(account: Account): Promise<void> {
     await adoptGuestRecords(account, await readGuestRecords(services));
     const guest = getActiveAccount(store.getState());
     const dangerAlert = guest?.values.getValue(DANGER_ALERT);
@@ -130,11 +139,6 @@ export function createSessionStore(
       // She may be signing in to consult about that danger sign.
       await account.values.setValue(DANGER_ALERT, dangerAlert);
     }
-    await guest?.close();
-    await wipeAccount(services, GUEST_ACCOUNT_ID);
-    await device.updateState({
-      localAccounts: removeLocalAccount(device.getState().localAccounts, GUEST_ACCOUNT_ID),
-    });
   }
 
   /** Not awaited: it must not hold up an offline phone, whose only copy of the token is removed next. */

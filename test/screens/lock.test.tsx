@@ -129,6 +129,27 @@ describe('locking', () => {
     },
   );
 
+  it.each(['/home', '/tracking'])(
+    'leaves an external keyboard no hidden button on %s',
+    async (route) => {
+      const app = await renderMemberApp(route);
+      const buttons = await screen.findAllByRole('button');
+
+      await lockApp(app);
+
+      expect(buttons.filter((button) => button.props.focusable).length).toBe(0);
+    },
+  );
+
+  it('makes a hidden text field read-only', async () => {
+    const app = await renderMemberApp('/settings/profile');
+    const input = await screen.findByDisplayValue('Afi');
+
+    await lockApp(app);
+
+    expect(input.props.editable).toBe(false);
+  });
+
   it('stops speech', async () => {
     const app = await renderMemberApp();
     const utterance = app.services.speech.speak('Vos règles approchent', 'fr');

@@ -74,7 +74,13 @@ function SignInSteps({ answers }: { answers: WelcomeAnswers }): ReactElement {
         />
       );
     case 'guestPinOffer':
-      return <PinOffer isGuest onAnswer={flow.openGuest} onBack={restartFlow} />;
+      return (
+        <PinOffer
+          isGuest
+          onAnswer={(pin) => flow.openGuest(step.profile, pin)}
+          onBack={restartFlow}
+        />
+      );
   }
 }
 

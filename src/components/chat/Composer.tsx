@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
 import { SPACING, TOUCH_TARGET_SIZE, TYPOGRAPHY, type Accent } from '@/constants/theme';
+import { useIsLocked } from '@/hooks/privacy/useLock';
 import { createStylesHook, useColors } from '@/providers/ThemeProvider';
 
 import { AppText } from '../AppText';
@@ -50,6 +51,7 @@ export function Composer({
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
+  const isLocked = useIsLocked();
   const label = placeholder ?? t('chat.input');
   const body = normalizeMessageText(text);
   const remainingCount = MAX_MESSAGE_LENGTH - body.length;
@@ -67,6 +69,7 @@ export function Composer({
             multiline
             aria-label={label}
             placeholder={label}
+            editable={!isLocked}
             value={text}
             onChangeText={onChangeText}
             // A shared phone's keyboard would suggest what she typed to the next person.

@@ -33,6 +33,7 @@ interface CalendarDayProps {
   nextMark?: DayMark | null;
   isToday: boolean;
   isInMonth: boolean;
+  isDisabled: boolean;
   onPress(): void;
 }
 
@@ -47,7 +48,8 @@ function getTextColor({ mark, isToday, isInMonth }: CalendarDayProps): ColorName
 }
 
 export function CalendarDay(props: CalendarDayProps): ReactElement {
-  const { dayNumber, dateLabel, mark, previousMark, nextMark, isToday, onPress } = props;
+  const { dayNumber, dateLabel, mark, previousMark, nextMark, isToday, isDisabled, onPress } =
+    props;
   const { t } = useTranslation();
   const styles = useMarkStyles();
   const band = getBand(mark);
@@ -63,6 +65,8 @@ export function CalendarDay(props: CalendarDayProps): ReactElement {
     <Pressable
       role="button"
       aria-label={label}
+      disabled={isDisabled}
+      focusable={!isDisabled}
       onPress={onPress}
       style={({ pressed }) => [styles.cell, pressed && styles.pressedCell]}
     >

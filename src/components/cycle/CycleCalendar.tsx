@@ -9,6 +9,7 @@ import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { Tag } from '@/components/Tag';
 import { RADIUS, SPACING } from '@/constants/theme';
+import { useIsConcealed } from '@/hooks/privacy/useLock';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { findEntryOnDate, type CycleOverview } from '@/lib/cycle/getCycleOverview';
 import { getDayMark, type DayMark } from '@/lib/cycle/getDayMark';
@@ -43,9 +44,10 @@ interface WeekProps {
   overview: CycleOverview;
   month: CalendarDate;
   dates: CalendarDate[];
+  isDisabled: boolean;
 }
 
-function Week({ overview, month, dates }: WeekProps): ReactElement {
+function Week({ overview, month, dates, isDisabled }: WeekProps): ReactElement {
   const router = useRouter();
   const { formatDay } = useDateFormatter();
   const marks = dates.map((date) => getDayMark(overview, date));
@@ -69,6 +71,7 @@ function Week({ overview, month, dates }: WeekProps): ReactElement {
           nextMark={marks[index + 1]}
           isToday={date === overview.today}
           isInMonth={getMonthStart(date) === month}
+          isDisabled={isDisabled}
           onPress={() => openDate(date)}
         />
       ))}
@@ -79,6 +82,7 @@ function Week({ overview, month, dates }: WeekProps): ReactElement {
 export function CycleCalendar({ overview }: { overview: CycleOverview }): ReactElement {
   const { t } = useTranslation();
   const { formatMonth, formatShortWeekday } = useDateFormatter();
+  const isConcealed = useIsConcealed();
   const [monthOffset, setMonthOffset] = useState(0);
   const month = addMonths(getMonthStart(overview.today), monthOffset);
   const weeks = listMonthWeeks(month);
@@ -125,7 +129,13 @@ export function CycleCalendar({ overview }: { overview: CycleOverview }): ReactE
             ))}
           </View>
           {weeks.map((dates) => (
-            <Week key={dates[0]} overview={overview} month={month} dates={dates} />
+            <Week
+              key={dates[0]}
+              overview={overview}
+              month={month}
+              dates={dates}
+              isDisabled={isConcealed}
+            />
           ))}
         </View>
       </GestureDetector>

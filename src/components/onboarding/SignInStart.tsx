@@ -7,10 +7,14 @@ import { useStore } from 'zustand';
 import { RowCard } from '@/components/Card';
 import { IconCircle } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
+import { Notice } from '@/components/Notice';
 import { UrgentHelpLink } from '@/components/urgentHelp/UrgentHelpButton';
 import { useAction } from '@/hooks/useAction';
 import { useDeviceState } from '@/hooks/useDeviceState';
+import { hasLocalAccount } from '@/lib/privacy/localAccounts';
 import { useRuntime } from '@/providers/RuntimeProvider';
+import { GUEST_ACCOUNT_ID } from '@/stores/account';
+import { isSessionExpired } from '@/stores/sessionStore';
 
 import { IdentifierForm } from './IdentifierForm';
 
@@ -29,24 +33,28 @@ export function SignInStart({ onContinueAsGuest, ...form }: SignInStartProps): R
   const { localAccounts } = useDeviceState();
   const guestStart = useAction(onContinueAsGuest);
   const isSignedOut = session.status === 'signedOut';
+  // A phone has one guest. A second person would open the first one's records, or her lock.
+  const hasGuest = hasLocalAccount(localAccounts, GUEST_ACCOUNT_ID);
 
   return (
     <IdentifierForm
       {...form}
       title={t('onboarding.signIn.header')}
       message={t('onboarding.signIn.message')}
-      notice={isSignedOut && session.hasExpired ? t('onboarding.signIn.expired') : undefined}
+      notice={isSessionExpired(session) ? t('onboarding.signIn.expired') : undefined}
       footerLink={<UrgentHelpLink />}
       onBack={() => (router.canGoBack() ? router.back() : router.replace('/welcome'))}
     >
       {isSignedOut && (
         <RowCard>
-          <ListRow
-            leading={<IconCircle name="smartphone" />}
-            title={t('onboarding.signIn.guest')}
-            subtitle={t('onboarding.signIn.guestHint')}
-            onPress={guestStart.run}
-          />
+          {!hasGuest && (
+            <ListRow
+              leading={<IconCircle name="smartphone" />}
+              title={t('onboarding.signIn.guest')}
+              subtitle={t('onboarding.signIn.guestHint')}
+              onPress={guestStart.run}
+            />
+          )}
           {localAccounts.length > 0 && (
             <ListRow
               leading={<IconCircle name="users" />}
@@ -56,6 +64,9 @@ export function SignInStart({ onContinueAsGuest, ...form }: SignInStartProps): R
             />
           )}
         </RowCard>
+      )}
+      {isSignedOut && hasGuest && (
+        <Notice icon="smartphone" text={t('onboarding.signIn.guestExists')} />
       )}
     </IdentifierForm>
   );

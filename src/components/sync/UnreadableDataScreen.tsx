@@ -8,15 +8,18 @@ import { Screen } from '@/components/Screen';
 import { StatusView } from '@/components/StatusView';
 import { StandaloneUrgentHelp } from '@/components/urgentHelp/StandaloneUrgentHelp';
 import { useAction } from '@/hooks/useAction';
+import { useDeviceState } from '@/hooks/useDeviceState';
 import { useRuntime } from '@/providers/RuntimeProvider';
 
 /** Shown when an account's data cannot be opened. Only an explicit confirmation erases it. */
 export function UnreadableDataScreen(): ReactElement {
   const { t } = useTranslation();
   const { session } = useRuntime();
+  const { localAccounts } = useDeviceState();
   const [isConfirming, setIsConfirming] = useState(false);
   const [isHelpOpen, setIsHelpOpen] = useState(false);
   const retry = useAction(session.restoreSession);
+  const suspension = useAction(session.suspendSession);
   const erasure = useAction(session.signOut);
 
   if (isHelpOpen) {
@@ -46,6 +49,9 @@ export function UnreadableDataScreen(): ReactElement {
           onPress: retry.run,
         }}
       >
+        {localAccounts.length > 1 && (
+          <Button variant="text" label={t('privacy.lock.otherPerson')} onPress={suspension.run} />
+        )}
         <Button
           variant="text"
           accent="danger"

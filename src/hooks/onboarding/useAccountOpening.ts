@@ -8,6 +8,8 @@ import type { GuestProfile } from '@/stores/privacy/accountSetup';
 import { getActiveAccount } from '@/stores/sessionStore';
 import type { Schemas } from '@/types/models';
 
+import type { WelcomeAnswers } from './useWelcomeAnswers';
+
 interface Credentials {
   result: Schemas['SignInResult'];
   /** Undefined while the account has no PIN. */
@@ -18,7 +20,7 @@ interface Credentials {
 export type OpeningStep =
   | { name: 'guestRecords'; credentials: Credentials; needsPin: boolean }
   | { name: 'pinOffer'; credentials: Credentials }
-  | { name: 'guestPinOffer' };
+  | { name: 'guestPinOffer'; profile: GuestProfile };
 
 /** The steps between the server's acceptance, or "continue without an account", and Home. */
 export interface AccountOpening {
@@ -27,11 +29,11 @@ export interface AccountOpening {
   declineGuestRecords(credentials: Credentials): Promise<void>;
   answerPinOffer(credentials: Credentials, newPin: string | undefined): Promise<void>;
   startGuestOpening(): Promise<void>;
-  openGuest(newPin?: string): Promise<void>;
+  openGuest(profile: GuestProfile, newPin?: string): Promise<void>;
 }
 
 export function useAccountOpening(
-  { country, language, ageBand }: GuestProfile,
+  { country, language, ageBand }: WelcomeAnswers,
   showStep: (step: OpeningStep) => void,
 ): AccountOpening {
   const router = useRouter();
@@ -57,8 +59,8 @@ export function useAccountOpening(
     }
   }
 
-  async function openGuest(newPin?: string): Promise<void> {
-    await session.continueAsGuest({ country, language, ageBand }, newPin);
+  async function openGuest(profile: GuestProfile, newPin?: string): Promise<void> {
+    await session.continueAsGuest(profile, newPin);
     router.replace('/');
   }
 
@@ -89,10 +91,15 @@ export function useAccountOpening(
         : finishOpening(adoption));
     },
     async startGuestOpening() {
+      if (!ageBand) {
+        router.replace('/welcome');
+        return;
+      }
+      const profile = { country, language, ageBand };
       if (await hasEncryptedStorage(services, GUEST_ACCOUNT_ID)) {
-        await openGuest();
+        await openGuest(profile);
       } else {
-        showStep({ name: 'guestPinOffer' });
+        showStep({ name: 'guestPinOffer', profile });
       }
     },
   };

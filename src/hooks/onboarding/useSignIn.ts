@@ -1,4 +1,5 @@
 import { MAX_DEVICE_NAME_LENGTH } from '@shared/session';
+import { useRouter } from 'expo-router';
 import { useState } from 'react';
 
 import { useBackgroundTimeout } from '@/hooks/privacy/useBackgroundTimeout';
@@ -33,6 +34,7 @@ interface SignInFlow extends AccountOpening {
 
 export function useSignIn(answers: WelcomeAnswers): SignInFlow {
   const { publicApi, deletions, services } = useRuntime();
+  const router = useRouter();
   const showError = useShowError();
   const [step, setStep] = useState<SignInStep>({ name: 'identifier', identifier: '' });
   const opening = useAccountOpening(answers, setStep);
@@ -73,10 +75,14 @@ export function useSignIn(answers: WelcomeAnswers): SignInFlow {
       try {
         await submitCredentials(proof);
       } catch (error) {
-        if (!hasErrorCode(error, 'pin_required')) {
+        if (hasErrorCode(error, 'pin_required')) {
+          setStep({ name: 'accountPin', proof });
+        } else if (hasErrorCode(error, 'account_not_found')) {
+          showError(error);
+          router.replace('/welcome');
+        } else {
           throw error;
         }
-        setStep({ name: 'accountPin', proof });
       }
     },
     async verifyPin(proof, pin) {

@@ -2,7 +2,7 @@ import { MINUTE_MS, SECOND_MS } from '@shared/time';
 
 import type { Services } from '@/services/Services';
 
-export const BACKGROUND_TIMEOUT_MS = 5 * MINUTE_MS;
+const BACKGROUND_TIMEOUT_MS = 5 * MINUTE_MS;
 const CLOCK_DRIFT_TOLERANCE_MS = 2 * SECOND_MS;
 
 /** Calls `onTimeout` when the app returns after 5 minutes in the background, or with its clock set back. */

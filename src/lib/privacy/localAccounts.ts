@@ -4,9 +4,13 @@ export interface LocalAccount {
   number: number;
 }
 
+export function hasLocalAccount(accounts: LocalAccount[], id: string): boolean {
+  return accounts.some((account) => account.id === id);
+}
+
 /** Adds `id` under the lowest free number. The other accounts keep theirs. */
 export function addLocalAccount(accounts: LocalAccount[], id: string): LocalAccount[] {
-  if (accounts.some((account) => account.id === id)) {
+  if (hasLocalAccount(accounts, id)) {
     return accounts;
   }
   const usedNumbers = new Set(accounts.map((account) => account.number));

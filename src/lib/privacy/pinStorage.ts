@@ -5,14 +5,14 @@ import type { Services } from '@/services/Services';
 
 import { RequestError } from '../api/RequestError';
 import { createTaskQueue } from '../createTaskQueue';
-import { UnreadableKeyError } from '../storage/errors';
+import { StorageWriteError, UnreadableKeyError } from '../storage/errors';
 
 /** Lower than the server's maximum: a relative's guesses must not keep her out for a day. */
 const MAX_DELAY_MS = HOUR_MS;
 /** This part of a delay counts in uptime, so setting the phone's clock forward does not skip it. */
 const MAX_UPTIME_DELAY_MS = MINUTE_MS;
 
-export interface PinSettings {
+interface PinSettings {
   isBiometricUnlockEnabled: boolean;
 }
 
@@ -57,8 +57,12 @@ export function createPinStorage(
     }
   }
 
-  function writeStoredPin(accountId: string, storedPin: StoredPin): Promise<void> {
-    return secrets.writeSecret(getPinSecretName(accountId), JSON.stringify(storedPin));
+  async function writeStoredPin(accountId: string, storedPin: StoredPin): Promise<void> {
+    try {
+      await secrets.writeSecret(getPinSecretName(accountId), JSON.stringify(storedPin));
+    } catch (cause) {
+      throw new StorageWriteError('writing the PIN secret failed', { cause });
+    }
   }
 
   function getRemainingDelayMs({ failureCount, lastFailureTimeMs }: StoredPin): number {

@@ -75,6 +75,8 @@ export const onboarding: typeof fr.onboarding = {
     requestCode: 'Get my code',
     guest: 'Continue without an account',
     guestHint: 'Your tracking stays on this phone.',
+    guestExists:
+      'This phone already has its space without an account. Adding another takes a number or an e-mail.',
   },
   code: {
     header: 'Your code',
@@ -145,5 +147,6 @@ export const onboardingErrors: typeof fr.onboardingErrors = {
   code_incorrect: 'That is not the right code. Check your latest message.',
   code_expired: 'This code no longer works. Ask for a new one.',
   sms_unavailable: 'Codes cannot be sent by SMS. Use an e-mail address.',
+  account_not_found: 'No account found. Answer these questions to create yours.',
   delivery_failed: 'The code could not be sent. Try again in a moment.',
 };

@@ -77,6 +77,8 @@ export const onboarding = {
     requestCode: 'Recevoir mon code',
     guest: 'Continuer sans compte',
     guestHint: 'Votre suivi reste sur ce téléphone.',
+    guestExists:
+      'Ce téléphone a déjà son espace sans compte. Pour en ajouter un autre, il faut un numéro ou un e-mail.',
   },
   code: {
     header: 'Votre code',
@@ -148,5 +150,6 @@ export const onboardingErrors = {
   code_incorrect: 'Ce n’est pas le bon code. Regardez le dernier message reçu.',
   code_expired: 'Ce code ne marche plus. Demandez-en un nouveau.',
   sms_unavailable: 'L’envoi par SMS n’est pas disponible. Utilisez une adresse e-mail.',
+  account_not_found: 'Aucun compte trouvé. Répondez à ces questions pour créer le vôtre.',
   delivery_failed: 'Le code n’a pas pu partir. Réessayez dans un instant.',
 };

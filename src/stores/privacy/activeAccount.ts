@@ -8,7 +8,7 @@ import { openEncryptedStorage } from '@/lib/storage/encryptedStorage';
 import { UnreadableKeyError } from '@/lib/storage/errors';
 import type { Services } from '@/services/Services';
 
-import { createAccount, type Account } from '../account';
+import { createAccount, GUEST_ACCOUNT_ID, type Account } from '../account';
 import type { ConnectionStore } from '../connectionStore';
 import type { DeviceState, DeviceStore } from '../deviceStore';
 import { STORED_PROFILE } from '../profileStore';
@@ -25,6 +25,14 @@ export function getActiveAccount(state: SessionState): Account | null {
   return state.status === 'active' ? state.account : null;
 }
 
+export function isSessionExpired(state: SessionState): boolean {
+  return state.status === 'signedOut' && state.hasExpired;
+}
+
+function getCurrentAccountId(state: SessionState): string | null {
+  return state.status === 'unreadable' ? state.accountId : (getActiveAccount(state)?.id ?? null);
+}
+
 export interface SessionDependencies {
   services: Services;
   device: DeviceStore;
@@ -38,6 +46,8 @@ interface Activation {
   token: string | null;
   /** True when the user has just entered or chosen the account's PIN. */
   isPinVerified?: boolean;
+  /** Wipes the guest, but only after every write that the activation needs has succeeded. */
+  shouldReplaceGuest?: boolean;
   /** Writes to the account before any screen sees it. */
   prepareAccount?(account: Account): Promise<void>;
 }
@@ -49,8 +59,8 @@ interface AccountTransitions {
   suspendAccount(): Promise<void>;
   /** Returns to Sign-in, and keeps the records and sync queue for the account's next sign-in. */
   expireAccount(account: Account): Promise<void>;
-  /** Removes the active or unreadable account from this phone. */
-  eraseAccount(): Promise<void>;
+  /** Removes an account from this phone. `id` defaults to the active or unreadable one. */
+  eraseAccount(id?: string | null): Promise<void>;
 }
 
 export function createAccountTransitions(
@@ -87,23 +97,33 @@ export function createAccountTransitions(
     await getActiveAccount(store.getState())?.close();
     try {
       await removeData?.();
-      await device.updateState({ ...patch, activeAccountId: null });
+      await device.updateState({ ...patch, activeAccountId: null, hasSessionExpired: hasExpired });
     } finally {
       publishInactiveState({ status: 'signedOut', hasExpired });
     }
   }
 
-  async function publishAccount(account: Account, isPinVerified: boolean): Promise<void> {
-    const { activeAccountId, localAccounts } = device.getState();
+  async function publishAccount(
+    account: Account,
+    { isPinVerified = false, shouldReplaceGuest = false }: Activation,
+  ): Promise<void> {
+    const { localAccounts } = shouldReplaceGuest
+      ? omitLocalAccount(GUEST_ACCOUNT_ID)
+      : device.getState();
     const { language, country } = account.getProfile();
-    if (activeAccountId !== account.id) {
+    if (device.getState().activeAccountId !== account.id) {
       await device.updateState({
         activeAccountId: account.id,
+        hasSessionExpired: false,
         localAccounts: addLocalAccount(localAccounts, account.id),
         language,
         country,
         ageBand: null,
       });
+    }
+    if (shouldReplaceGuest) {
+      await getActiveAccount(store.getState())?.close();
+      await wipeAccount(services, GUEST_ACCOUNT_ID);
     }
     await lock.attachAccount(account.id, isPinVerified);
     store.setState({ status: 'active', account }, true);
@@ -119,7 +139,7 @@ export function createAccountTransitions(
         const account = await openAccount(activation);
         await activation.prepareAccount?.(account);
         if (account.values.getValue(STORED_PROFILE) && (account.token || account.isGuest)) {
-          await publishAccount(account, activation.isPinVerified ?? false);
+          await publishAccount(account, activation);
         } else {
           await deactivateAccount(omitLocalAccount(account.id), { hasExpired: !account.isGuest });
         }
@@ -133,17 +153,12 @@ export function createAccountTransitions(
     },
     // Without an age band, the next person goes through Welcome and its consent.
     suspendAccount: () => deactivateAccount({ ageBand: null }),
-    expireAccount: ({ id, getProfile }) =>
-      deactivateAccount(
-        { ...omitLocalAccount(id), ageBand: getProfile().ageBand },
-        {
-          hasExpired: true,
-          removeData: () => services.secrets.removeSecret(getTokenSecretName(id)),
-        },
-      ),
-    eraseAccount() {
-      const state = store.getState();
-      const id = state.status === 'unreadable' ? state.accountId : getActiveAccount(state)?.id;
+    expireAccount: ({ id }) =>
+      deactivateAccount(omitLocalAccount(id), {
+        hasExpired: true,
+        removeData: () => services.secrets.removeSecret(getTokenSecretName(id)),
+      }),
+    eraseAccount(id = getCurrentAccountId(store.getState())) {
       if (!id) {
         return deactivateAccount({});
       }

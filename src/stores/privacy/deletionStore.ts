@@ -11,7 +11,7 @@ import { createSyncScheduler } from '../syncScheduler';
 const SECRET_NAME = 'deletionTokens';
 
 /** `refused`: the session had ended before the request arrived, so the account still exists. */
-export type DeletionStatus = 'none' | 'pending' | 'sent' | 'refused';
+type DeletionStatus = 'none' | 'pending' | 'sent' | 'refused';
 
 /** Account deletions that the server has not confirmed. Only their session tokens are kept. */
 export interface DeletionStore extends StoreApi<{ status: DeletionStatus }> {
@@ -19,6 +19,7 @@ export interface DeletionStore extends StoreApi<{ status: DeletionStatus }> {
   restoreRequests(): Promise<void>;
   /** Stores the request, and sends it as soon as the server is reachable. */
   queueRequest(token: string): Promise<void>;
+  hasRequest(token: string): boolean;
   /** Sends the stored requests at once. Rejects when the server does not answer. */
   sendRequests(): Promise<void>;
   /** Clears a `sent` or `refused` status that the user has read. */
@@ -91,6 +92,7 @@ export function createDeletionStore(
         await storeTokens([...tokens, token]);
         startSending();
       }),
+    hasRequest: (token) => tokens.includes(token),
     sendRequests: () => enqueueTask(sendRequests),
     acknowledgeResult: () =>
       enqueueTask(async () => {

@@ -11,6 +11,7 @@ export const AUTH_ERROR_STATUSES = {
   pin_required: 403,
   pin_incorrect: 403,
   pin_reset_needs_operator: 403,
+  account_not_found: 404,
   identifier_taken: 409,
   sms_unavailable: 422,
   pin_throttled: 429,

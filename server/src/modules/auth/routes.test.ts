@@ -90,6 +90,25 @@ describe('POST /auth/request-code', () => {
   });
 });
 
+describe('POST /auth/verify without ageBand', () => {
+  it('opens an existing account', async () => {
+    const member = await server.createUser({ email: CODE_REQUEST.identifier });
+    await requestCode();
+
+    const response = await verifyCode({ ageBand: undefined });
+
+    expect(response.body.user.id).toBe(member.id);
+  });
+
+  it('refuses to create an account', async () => {
+    await requestCode();
+
+    const response = await verifyCode({ ageBand: undefined });
+
+    expect(response.body.error.code).toBe('account_not_found');
+  });
+});
+
 describe('POST /auth/verify', () => {
   it('creates a member with the chosen profile and consent', async () => {
     await requestCode();

@@ -72,7 +72,7 @@ export const verificationSchema = codeRequestSchema.extend({
   code: codeSchema,
   pin: currentPinSchema,
   deviceName: createTextSchema(MAX_DEVICE_NAME_LENGTH).optional(),
-  ageBand: ageBandSchema,
+  ageBand: ageBandSchema.optional().meta({ description: 'Required to create an account' }),
   consentVersion: z
     .int()
     .min(1)

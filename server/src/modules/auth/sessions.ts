@@ -60,7 +60,7 @@ function getCallerQuery(db: Database): CallerQuery {
   return query;
 }
 
-export function hashToken(token: string): string {
+function hashToken(token: string): string {
   return createHash('sha256').update(token).digest('hex');
 }
 

@@ -3,6 +3,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { serializeUser } from '../account/service.ts';
 import { users } from '../account/tables.ts';
 import { findIdentifierOwner } from '../privacy/accountReset.ts';
+import { createAuthError } from './errors.ts';
 import { parseIdentifier } from './identifier.ts';
 import { consumeCode, verifyCode } from './oneTimeCodes.ts';
 import { verifyPin } from './pins.ts';
@@ -15,7 +16,7 @@ export async function signIn(
   verification: Verification,
 ): Promise<SignInResult> {
   const { db, clock } = dependencies;
-  const { country, language, ageBand, consentVersion, code, pin, deviceName } = verification;
+  const { country, language, consentVersion, code, pin, deviceName } = verification;
   const identifier = parseIdentifier(verification.identifier, country);
 
   // The code is checked first, so that only its recipient learns that the account has a PIN.
@@ -23,6 +24,13 @@ export async function signIn(
   const owner = await findIdentifierOwner(dependencies, identifier);
   if (owner) {
     await verifyPin(dependencies, owner.id, pin);
+  }
+  const ageBand = owner?.ageBand ?? verification.ageBand;
+  if (!ageBand) {
+    throw createAuthError(
+      'account_not_found',
+      'identifier has no account; send ageBand to create one',
+    );
   }
   await consumeCode(dependencies, identifier, code);
 
