@@ -73,6 +73,11 @@ test('privacy: a guest and a second person', async ({ device, captureScreen }) =
   await device.tapControl(t('common.tabs.me'), 'tab');
   await device.tapControl(t('settings.switchPerson.title'));
   await captureScreen('privacy-local-accounts', device.getText(t('onboarding.accounts.title')));
+  await device.tapControl(t('onboarding.accounts.name', { number: 1 }));
+  await getPinPrompt(device).waitFor();
+  await device.setSwitch('keystore', 'unreadable');
+  await device.launchApp();
+  await captureScreen('privacy-unreadable-key', device.getText(t('sync.unreadable.title')));
 });
 
 test('privacy: an account that may be a relative’s', async ({ device, backend, captureScreen }) => {

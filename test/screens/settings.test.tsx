@@ -3,6 +3,7 @@ import {
   EMAIL,
   enterPin,
   listRequests,
+  lockApp,
   OTHER_PIN,
   PIN,
   PIN_PROMPT,
@@ -180,6 +181,18 @@ describe('PIN settings', () => {
     await tapControl('Ouvrir avec l’empreinte ou le visage');
 
     expect(await screen.findByText('Votre code vous protège')).toBeOnTheScreen();
+  });
+
+  it('do not let a fingerprint resume an export that was left open', async () => {
+    const app = await renderMemberApp('/settings/export');
+    await app.runtime.lock.setBiometricUnlock(true);
+    await enterPin();
+    await lockApp(app);
+
+    await tapControl('Ouvrir avec l’empreinte ou le visage');
+
+    await waitFor(() => expect(app.runtime.lock.getState().isLocked).toBe(false));
+    expect(screen.getByText(PIN_PROMPT)).toBeOnTheScreen();
   });
 
   it.each(['identifier', 'export', 'delete'])('guard /settings/%s', async (name) => {

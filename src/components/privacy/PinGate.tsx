@@ -16,8 +16,14 @@ interface PinGateProps {
 export function PinGate({ header, children }: PinGateProps): ReactNode {
   const { t } = useTranslation();
   const { lock } = useRuntime();
-  const [needsPin] = useState(useLockState().hasPin);
+  const { hasPin, isLocked, isBiometricUnlockEnabled } = useLockState();
+  const [needsPin] = useState(hasPin);
   const [verifiedPin, setVerifiedPin] = useState<string>();
+
+  // A relative's fingerprint can unlock the app, and must not resume an action that needs the PIN.
+  if (verifiedPin && isLocked && isBiometricUnlockEnabled) {
+    setVerifiedPin(undefined);
+  }
 
   async function verifyPin(pin: string): Promise<void> {
     await lock.verifyPin(pin);

@@ -66,6 +66,17 @@ describe('deletion offline', () => {
     expect(app.runtime.deletions.getState().status).toBe('pending');
   });
 
+  it("keeps another person's request that could not be read at the start", async () => {
+    const { app, token } = await deleteAccountOffline();
+    await app.setSwitch('keystore', 'unreadable');
+    await app.restartProcess();
+    await app.setSwitch('keystore', 'readable');
+
+    await app.runtime.deletions.queueRequest('other-token');
+
+    expect(app.runtime.deletions.hasRequest(token)).toBe(true);
+  });
+
   it('sends the request when the network returns', async () => {
     const { app, token } = await deleteAccountOffline();
 

@@ -36,6 +36,10 @@ export function createDeletionStore(
   const scheduler = createSyncScheduler(connection, () => enqueueTask(sendRequests));
   let tokens: string[] = [];
 
+  async function readTokens(): Promise<string[]> {
+    return JSON.parse((await secrets.readSecret(SECRET_NAME)) ?? '[]');
+  }
+
   async function storeTokens(nextTokens: string[]): Promise<void> {
     if (nextTokens.length > 0) {
       await secrets.writeSecret(SECRET_NAME, JSON.stringify(nextTokens));
@@ -84,12 +88,13 @@ export function createDeletionStore(
     ...store,
     restoreRequests: () =>
       enqueueTask(async () => {
-        tokens = JSON.parse((await secrets.readSecret(SECRET_NAME)) ?? '[]');
+        tokens = await readTokens();
         startSending();
       }),
     queueRequest: (token) =>
       enqueueTask(async () => {
-        await storeTokens([...tokens, token]);
+        // `tokens` is empty if the secret store was unreadable during restoreRequests.
+        await storeTokens([...(await readTokens()), token]);
         startSending();
       }),
     hasRequest: (token) => tokens.includes(token),
