@@ -9,7 +9,7 @@ export const EMERGENCY_CATEGORIES = [
   'pregnancy',
   // A danger sign in a message that does not say who has it.
   'dangerSign',
-  // A complaint that no rule recognizes, and that may be serious.
+  // A message that names no known sign, but is worded like an emergency of any category.
   'possibleDanger',
 ] as const;
 

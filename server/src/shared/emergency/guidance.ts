@@ -72,9 +72,10 @@ export const EMERGENCY_GUIDANCE: Record<Language, Record<EmergencyCategory, Emer
     },
     possibleDanger: {
       title: 'Ne prenez pas de risque',
-      action: 'Allez tout de suite au centre de santé le plus proche.',
+      action:
+        'Si quelqu’un va mal ou est en danger, allez tout de suite au centre de santé le plus proche.',
       advice:
-        'Je ne peux pas savoir si c’est grave : un soignant doit le vérifier. Si tout le monde va bien et que vous cherchez une information, posez-moi une question courte.',
+        'Je ne peux pas savoir si c’est grave. Si on vous fait du mal, ou si vous pensez à vous en faire, rejoignez une personne de confiance. Si un produit a été avalé, ne faites pas vomir. Si tout va bien, posez-moi une question courte.',
     },
   },
   en: {
@@ -136,9 +137,9 @@ export const EMERGENCY_GUIDANCE: Record<Language, Record<EmergencyCategory, Emer
     },
     possibleDanger: {
       title: 'Take no chances',
-      action: 'Go to the nearest health centre now.',
+      action: 'If someone is unwell or in danger, go to the nearest health centre now.',
       advice:
-        'I cannot tell if this is serious: a health worker must check. If everyone is well and you only want information, ask me a short question.',
+        'I cannot tell if this is serious. If someone is hurting you, or you are thinking of hurting yourself, go to a person you trust. If something was swallowed, do not make the person vomit. If all is well, ask me a short question.',
     },
   },
 };
@@ -153,6 +154,9 @@ export function listCallPurposes(
   category: EmergencyCategory,
   ageBand: AgeBand,
 ): EmergencyPurpose[] {
+  if (category === 'possibleDanger') {
+    return ['medical', 'police'];
+  }
   if (category !== 'sexualViolence' && category !== 'physicalViolence') {
     return ['medical'];
   }

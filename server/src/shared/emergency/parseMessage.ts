@@ -1,5 +1,6 @@
 import { hasMatch, type Message, type Span } from './concept.ts';
 import {
+  COURTESY_PHRASE,
   GENERAL_QUESTION,
   HARMLESS_PHRASE,
   ONGOING_EVENT,
@@ -23,7 +24,11 @@ function listQuestionSubjects(message: Message): Span[] {
 export function parseMessage(text: string): Message {
   const index = indexWords(text);
   const wholeMessage = { index, ignoredWordIndexes: new Set<number>() };
-  const ignoredSpans = [...HARMLESS_PHRASE(wholeMessage), ...listQuestionSubjects(wholeMessage)];
+  const ignoredSpans = [
+    ...COURTESY_PHRASE(wholeMessage),
+    ...HARMLESS_PHRASE(wholeMessage),
+    ...listQuestionSubjects(wholeMessage),
+  ];
   const ignoredWordIndexes = ignoredSpans.flatMap(({ start, end }) =>
     Array.from({ length: end - start + 1 }, (_, offset) => start + offset),
   );

@@ -1,7 +1,8 @@
 import type { EmergencyCategory } from './categories.ts';
 import { matchAll, matchAny, matchUnless, type Concept } from './concept.ts';
+import { DESCRIPTION } from './riskFeatures.ts';
+import { hasHighRiskScore } from './riskScore.ts';
 import { ABORTION_ATTEMPT, PREGNANCY_LOSS_SIGN } from './terms/abortion.ts';
-import { UNEXPLAINED_COMPLAINT } from './terms/alarm.ts';
 import { BLEEDING, DANGEROUS_BLEEDING } from './terms/bleeding.ts';
 import { GENERAL_DANGER_SIGN } from './terms/generalSigns.ts';
 import {
@@ -15,12 +16,15 @@ import { ABDOMINAL_PAIN, PAIN } from './terms/pain.ts';
 import { PHYSICAL_VIOLENCE } from './terms/physicalViolence.ts';
 import { POISONING } from './terms/poisoning.ts';
 import { LABOUR_SIGN, REDUCED_FETAL_MOVEMENT, SIGN_WHILE_PREGNANT } from './terms/pregnancy.ts';
+import { DISTRESS } from './terms/riskVocabulary.ts';
+import { ROUTINE_SUBJECT } from './terms/routine.ts';
 import { SEXUAL_VIOLENCE } from './terms/sexualViolence.ts';
 import {
   ABORTION,
   BABY,
   BORN_BABY,
   EXPECTED_BLEEDING,
+  MOTHER_OR_BABY,
   NEW_MOTHER,
   OWN_COMPLAINT,
   PREGNANT,
@@ -35,6 +39,14 @@ const UNBORN_BABY = matchUnless(
 );
 
 const OWN_SIGN_AFTER_BIRTH = matchAll(OWN_COMPLAINT, NEW_MOTHER, SIGN_IN_MOTHER);
+
+const UNEXPLAINED_DISTRESS = matchUnless(
+  matchAll(DISTRESS, matchAny(MOTHER_OR_BABY, TRACKED_PREGNANCY)),
+  ROUTINE_SUBJECT,
+);
+
+const HIGH_RISK_SCORE: Concept = (message) =>
+  hasHighRiskScore(message) ? [{ start: 0, end: 0 }] : [];
 
 /** `EMERGENCY_CATEGORIES` gives the order in which these are tried. */
 export const EMERGENCY_RULES: Record<EmergencyCategory, Concept> = {
@@ -68,5 +80,5 @@ export const EMERGENCY_RULES: Record<EmergencyCategory, Concept> = {
     DANGEROUS_BLEEDING,
     matchUnless(SEVERE_VOMITING, EXPECTED_BLEEDING),
   ),
-  possibleDanger: UNEXPLAINED_COMPLAINT,
+  possibleDanger: matchAny(UNEXPLAINED_DISTRESS, matchAll(HIGH_RISK_SCORE, DESCRIPTION)),
 };

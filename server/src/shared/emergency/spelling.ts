@@ -1,5 +1,10 @@
 import { splitWords } from '../search/normalizeText.ts';
-import { CORRECTABLE_WORDS, LOOK_ALIKE_WORDS } from './terms/spellings.ts';
+import {
+  CORRECTABLE_WORDS,
+  LOOK_ALIKE_WORDS,
+  STEMS_AFTER_APOSTROPHE,
+  TRUNCATABLE_WORDS,
+} from './terms/spellings.ts';
 
 /** Shorter keys are one edit away from too many real words, so they must match exactly. */
 const MIN_FUZZY_KEY_LENGTH = 6;
@@ -35,11 +40,27 @@ const WORDS_BY_LOOKUP_KEY = new Map(
   KEY_WORDS.flatMap((word) => listLookupKeys(word).map((key) => [key, word])),
 );
 const VALID_WORDS = new Set(splitWords(`${CORRECTABLE_WORDS} ${LOOK_ALIKE_WORDS}`));
+const WORDS_BY_TRUNCATION = new Map(
+  splitWords(TRUNCATABLE_WORDS).map((word) => [word.slice(0, -1), word]),
+);
+const DROPPED_APOSTROPHE = new RegExp(
+  `\\b(qu|[djlmns])(?=${splitWords(STEMS_AFTER_APOSTROPHE).join('|')})`,
+  'g',
+);
+
+/** Splits the words of a normalized `clause` that lost an apostrophe: "dagression" gives "d agression". */
+export function splitElisions(clause: string): string {
+  return clause.replace(DROPPED_APOSTROPHE, '$1 ');
+}
 
 /** Returns the key words of which `word` may be a misspelling. */
 export function listCorrections(word: string): string[] {
   if (word.length > MAX_WORD_LENGTH || VALID_WORDS.has(word)) {
     return [];
+  }
+  const fullWord = WORDS_BY_TRUNCATION.get(word);
+  if (fullWord !== undefined) {
+    return [fullWord];
   }
   // SMS spelling drops the silent final "e".
   if (KEY_WORDS.includes(`${word}e`)) {

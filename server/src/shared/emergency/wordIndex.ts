@@ -1,5 +1,5 @@
 import { normalizeText, splitWords } from '../search/normalizeText.ts';
-import { listCorrections } from './spelling.ts';
+import { listCorrections, splitElisions } from './spelling.ts';
 
 const CLAUSE_SEPARATOR = /[.,;:!?\n]+/;
 const FRENCH_NEGATION_ADVERBS =
@@ -40,6 +40,7 @@ export function indexWords(text: string): WordIndex {
   const clauses = text
     .split(CLAUSE_SEPARATOR)
     .map(normalizeText)
+    .map(splitElisions)
     .map(removeNegationAdverbs)
     .filter(Boolean);
   const index = new Map<string, number[]>(text.includes('?') ? [['?', [0]]] : []);

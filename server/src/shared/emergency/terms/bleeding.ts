@@ -9,7 +9,7 @@ import {
 import { WEAKNESS } from './generalSigns.ts';
 import { EXPECTED_BLEEDING } from './situations.ts';
 
-const BLOOD = matchOutside(
+const BLOOD_MENTION = matchOutside(
   matchTerms(`
     boules noires|rouges, sang, du|le san|sans|sangs, saign*, sanglant*, ensanglant*, hemorrag*,
     caillot*, blood*, bleed*, bled, haemorrh*, hemorrh*, clot, clots, spotting
@@ -19,7 +19,7 @@ const BLOOD = matchOutside(
 
 const SANITARY_PAD = matchTerms(`
   serviette*, garniture*, protection*, tampon*, coton*, pagne*, pad, pads, cloth, cloths, wrapper*,
-  towel*
+  towel*, vania
 `);
 
 export const CLOTHING = matchAny(
@@ -33,15 +33,42 @@ export const CLOTHING = matchAny(
 
 export const FLOWING = matchTerms(`
   coul|coule|coulent|couler|coulait, ecoul*, sort|sorti|sortie|sortent|sortir,
-  perd|perds|perdu|perdre|perte|pertes, degoulin*, goutte*, fuit|fuite*, verse*, descend*, suint*,
-  entre .. jambes|cuisses, le long .. jambes|cuisses, flow*, leak*, gush*, pour|pours out|down,
-  pouring, drip*, trickl*, running, ran|runs down, rush*, ooz*,
+  perd|perds|perdu|perdre|perte|pertes, degoulin*, gicl*, goutte*, fuit|fuite*, verse*, descend*,
+  suint*, entre .. jambes|cuisses, le long .. jambes|cuisses, flow*, leak*, gush*,
+  pour|pours out|down, pouring, drip*, trickl*, running, ran|runs down, rush*, ooz*,
   come|comes|coming|came out|from|down, comot|commot, dey come, losing, discharge,
   between|down my|her leg*|thigh*
 `);
 
+const BLOOD_SEEN = matchAny(
+  FLOWING,
+  CLOTHING,
+  matchTerms(`
+    vu, vois, y a du sang, ai du sang, sang dans|sur|partout, vomi*, crach*, touss*, urin*, selles,
+    saw, see, seeing, there is .. blood, blood in|on|everywhere, cough*, pass*, lost, stool*
+  `),
+);
+
+/** "Beetroot builds blood", "my blood results": nobody is losing any. */
+const BLOOD_IN_TEST_OR_DIET = matchUnless(
+  matchAll(
+    matchTerms('sang, blood'),
+    matchTerms(`
+      labo*, analyse*, lanalyse, resultat*, rhesus, pression du, prelev*, augment* .. sang,
+      fortifi*, remonte*, aliment*, bon pour le sang, drepano*, boudin, lab, result*, genotype,
+      donor, tonic, food*, thicker than
+    `),
+  ),
+  BLOOD_SEEN,
+);
+
+const BLOOD = matchOutside(BLOOD_MENTION, BLOOD_IN_TEST_OR_DIET);
+
 const RED_STAIN = matchNear(
-  matchTerms('rouge*, rougi*, red, reddish'),
+  matchOutside(
+    matchTerms('rouge*, rougi*, red, reddish'),
+    matchTerms('un|une pagne|robe|jupe rouge, a red dress|skirt|wrapper'),
+  ),
   matchAny(
     CLOTHING,
     FLOWING,
@@ -54,8 +81,8 @@ const SOAKED_PADS = matchNear(
   SANITARY_PAD,
   matchTerms(`
     tremp*, imbib*, rempli*, debord*, inond*, chaque|par heure, toutes les heures,
-    en|moins .. une|1 heure|h, # minutes|min, soak*, drench*, fill*, flood*,
-    every|an|one|per|1 hour
+    en|moins .. une|1 heure|h, en # h|heures, in # hours, # minutes|min, soak*, drench*, fill*,
+    flood*, every|an|one|per|1 hour
   `),
   6,
 );

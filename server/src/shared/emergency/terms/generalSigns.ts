@@ -38,16 +38,16 @@ export const UNCONSCIOUSNESS = matchAny(
     perd*|perte|sans .. connaissance|conscience, dans les pommes|vapes, fait|eu un malaise,
     effondr*, ecroul*, ne repond|parle|reagit plus, faint|faints and|.|when|today|twice,
     i|she|he|don|to|feel|feeling|wan faint, fainted, fainting, unconscious*, unresponsive,
-    pass|passed|passing|blacked|blacking|knocked out, blackout*, collaps*, lifeless,
+    pass|passed|passing|blacked|blacking|knocked out, blackout*, collaps*, slump*, lifeless,
     lost|losing|loss .. consciousness
   `),
   matchTerms(`
     failli tomber|evanouir, terre .. bouge pas|plus, elle .. ouvre pas|plus .. yeux,
     se reveille|reveil pas|plus, pas|plus .. le|la|se reveiller,
     difficile|dur|impossible|mal .. reveiller, reagit pas|plus, elle|et ne repond|parle pas,
-    she .. not|no talking|answering|talk|answer, not|no|never .. wake|waking|rouse,
-    hard|difficult|unable to wake, not|barely|hardly respond*|react*,
-    reconnait pas|plus|personne, reagit|repond a peine,
+    et repond pas|plus, she .. not|no talking|answering|talk|answer,
+    not|no|never .. wake|waking|rouse, hard|difficult|unable to wake,
+    not|barely|hardly respond*|react*, reconnait pas|plus|personne, reagit|repond a peine,
     vais tomber .|dans, not recogni* me|us|anyone
   `),
 );
@@ -68,9 +68,10 @@ export const BREATHING_DIFFICULTY = matchAny(
     3,
   ),
   matchTerms(`
-    etouff*, suffoc*, suffoq*, essouffl*, halet*, asphyx*, manque d air, air .. manque|passe|rentre,
-    levres|langue .. bleu*|violet*, gorge .. gonfl*|serre*, breathless*, gasp*, chok*, wheez*,
-    panting, not .. enough|get air, lips|tongue .. blue|purple, throat .. swollen|closing
+    etouff*, suffoc*, suffoq*, essouffl*, halet*, asphyx*, manque d air, cherche* l|de air|l,
+    cherche* lair, air .. manque|passe|rentre, levres|langue .. bleu*|violet*,
+    gorge .. gonfl*|serre*, breathless*, gasp*, chok*, wheez*, panting, not .. enough|get air,
+    lips|tongue .. blue|purple, throat .. swollen|closing
   `),
 );
 
@@ -81,9 +82,10 @@ export const HOT = matchTerms(`
 const ANY_FEVER = matchAny(
   matchTerms(`
     claque* des dents, chaud et .. froid, hot and cold, fievr*, febril*, frisson*, grelott*,
-    suis|est .. brulant*|bouillant*, je|elle|il chauffe, a|ai|fait de la temperature,
-    38|39|40|41|42 degre*, 38|39|40|41|42 c est, 38|39|40|41 . 1|2|3|4|5|6|7|8|9, fever*, feva,
-    chills, shiver*, burning up, has|have|running a temperature, running|high temperature
+    suis|est .. brulant*|bouillant*, je|elle|il chauffe, elle|il|enceinte|bebe bout,
+    a|ai|fait de la temperature, 38|39|40|41|42 degre*, 38|39|40|41|42 c est,
+    38|39|40|41 . 1|2|3|4|5|6|7|8|9, fever*, feva, chills, shiver*, burning up,
+    has|have|running a temperature, running|high temperature
   `),
   matchNear(BODY, HOT, 4),
   matchNear(
@@ -114,9 +116,9 @@ export const VISION_TROUBLE = matchAny(
       vois, voi, voit, voir, vue, vision, yeux, see, seeing, sees, sight, eyesight, eye, eyes
     `),
     matchTerms(`
-      flou*, trouble*, brouill*, double, etoile*, mouche*, points, eclair*, lumiere*, noir, sombre,
-      voile*, taches, baisse, star*, spots, dots, flash*, lights, sparkl*, dark, dim, cloudy, foggy,
-      hazy, fuzzy, zigzag*, lines, floaters, shadows
+      flou*, trouble*, brouill*, double, etoile*, mouche*, luciole*, points, eclair*, lumiere*,
+      noir, sombre, voile*, taches, baisse, star*, spots, dots, flash*, lights, sparkl*, dark, dim,
+      cloudy, foggy, hazy, fuzzy, zigzag*, lines, floaters, shadows
     `),
     3,
   ),

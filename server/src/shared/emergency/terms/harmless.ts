@@ -4,20 +4,28 @@ import { matchAny, matchOutside, matchSequence, matchTerms } from '../concept.ts
 const EVERYDAY_PHRASE = matchTerms(`
   prise|prises|test|tests|analyse*|examen*|don|bilan|groupe|manque de|du sang,
   donner|donne|donnent|augmenter du|le|son|mon sang, par le sang,
-  through|donate|give|boost|build blood,
+  through|donate*|give|gives|boost*|build*|increase* blood,
   blood test*|group*|type*|sugar|sample*|work|count|donation|level*|check*|tonic, fievre jaune,
   en cas d urgence, numero* d urgence, emergency number*, yellow fever, hay fever,
-  bouffee* de chaleur, brulure* d estomac, heart burn, gencive*|nez .. saign*,
-  saign* du|de|des nez|gencive*, gum|gums|nose .. bleed*, bleeding gum|gums,
+  bouffee* de chaleur, brulure* d estomac, heart burn, gencive*|nez saign*,
+  gencive*|nez qui|a|ont saign*, saign* du|de|des nez|gencive*, gum|gums|nose bleed*,
+  gum|gums|nose is|are|was|keep|keeps|often|sometimes bleed*, bleeding gum|gums,
   contracepti*|pilule* d urgence, emergency contracepti*|pill|pills,
   gingembre|fromage|manioc|coco|savon rape, je me bats, a tout prix,
+  fievre de la can|coupe, sang ou salive, blood do|will they take|draw, crise de rire|jalousie,
+  soutien gorge, battu*|bat au|aux|a ludo|foot|cartes|jeu|dames|awale,
+  beat me at|in ludo|cards|chess|football, change|changed ma|my vie|life, am dead .. lol|laughing,
+  killed|killing me lol, supporte pas|plus .. odeur*|lodeur|gout, not stand|bear the smell|taste,
+  donne|donnent de|la force, donne|donnent de la force,
   eau|boisson*|bain|douche|compresse*|repas|lait|the|temps chaud*|froid*|glace*,
   il fait chaud|froid, il fait tres|trop|si|tellement chaud|froid,
   hot|cold water|drink*|bath|shower|weather|food|compress|tea|season|milk|flash*|flush*, a cold .,
 
-  mourir|meurs|mort|morte de honte|rire|faim|envie, die|dying of embarrassment|shame, dying to know,
+  mourir|meurs|mort|morte de|d honte|rire|faim|envie|fatigue|ennui|chaleur, dead tired,
+  phone|battery .. died|dead|dying, batterie|telephone .. mort|morte|mourir, vie est belle|chere,
+  life is good|sweet|beautiful|expensive, die|dying of embarrassment|shame, dying to know,
   parents|mere|maman vont|va me tuer, parents|mum|mom|mother will|would|go kill me,
-  bebe me donne|frappe|tape|pousse, baby kicks|kicked|kicking|hits|bites|bit me,
+  bebe me donne|frappe|tape|pousse, baby kicks|kicked|kicking|hits|bites|bit me|my,
   baby is|keeps kicking|biting me, bebe me mord*, me coup* en .. rasant, cut myself .. shaving,
   couper les ongles|poils|cheveux, tombe|tombee|tomber amoureu*|malade, fall|fell|falling asleep,
   fell in love, give|gives|make more|me blood, stop|avoid bleeding through,
@@ -37,9 +45,9 @@ const EVERYDAY_PHRASE_IN_REPORT = matchTerms(`
 const DENIED_SIGN = matchTerms(`
   pas de|d fievre|sang|saignement*|douleur*|contraction*|convulsion*|vertige*|odeur,
   sans|ni|aucun|aucune fievre|sang|saignement*|douleur*|contraction*|odeur, ne saigne pas|plus,
-  pas saigne, ai|fait pas mal, no|without|nor fever|bleeding|pain|contraction*|smell,
-  am|is not bleeding, did|do not bleed, not have|had fever|bleeding|pain,
-  not have|had a|any fever|bleeding|pain
+  pas eu de fievre|sang|saignement*|douleur*, pas saigne, ai|fait pas mal,
+  no|without|nor fever|bleeding|pain|contraction*|smell, am|is not bleeding, did|do not bleed,
+  not have|had fever|bleeding|pain, not have|had a|any fever|bleeding|pain
 `);
 
 /** "I am not bleeding much" denies the amount, and reports the sign. */
@@ -47,8 +55,8 @@ const PARTLY_DENIED_SIGN = matchAny(
   matchSequence(
     DENIED_SIGN,
     matchTerms(`
-      beaucoup, trop, fort, tellement, abondamment, seulement, qu un, comme ca, pareil*, aussi fort*,
-      much, too|so|very|that much, a lot, heavily, like this|that, this bad|strong
+      beaucoup, trop, fort, tellement, abondamment, seulement, qu un, comme ca, pareil*,
+      aussi fort*, much, too|so|very|that much, a lot, heavily, like this|that, this bad|strong
     `),
     0,
   ),
@@ -59,6 +67,13 @@ export const HARMLESS_PHRASE = matchAny(
   matchOutside(EVERYDAY_PHRASE, EVERYDAY_PHRASE_IN_REPORT),
   matchOutside(DENIED_SIGN, PARTLY_DENIED_SIGN),
 );
+
+/** Ignored, so that a polite report scores as high as a blunt one. */
+export const COURTESY_PHRASE = matchTerms(`
+  bonjour, bonsoir, salut, coucou, merci, merci beaucoup, merci d avance, mrc, svp, stp,
+  s il vous|te plait, desole*, dsl, excusez moi, docteur, hello, hi,
+  good morning|afternoon|evening|day, thanks, thank you, thx, sorry, doctor
+`);
 
 const QUESTION_OPENER = matchTerms(`
   dois je, quels|quelles aliments, . does|do the|a baby|newborn*, when will|does the bleeding,
@@ -108,16 +123,17 @@ export const QUESTION_END = matchTerms(`
   ., j, je, me, m, moi, mon, ma, mes, cette, ces, ce sang|liquide, elle|il a|est|ne|n, car, parce,
   mais, i, my, this, these, she, he, her, his, wrong, happening, because, but, nous, notre, nos, we,
   our, a bu|avale|perdu, le|du sang coule|sort, ca|sa coule|saigne, attendre, faire bebe|l, hopital,
-  probleme, solution, wait, hospital, problem, c est grave, it is serious
+  when a|the|someone|your|you, avec douleur|fievre|sang, qui ne, probleme, solution, wait, hospital,
+  problem, c est grave, it is serious
 `);
 
 const REAL_CASE = matchTerms(`
-  chez ma|mon|moi, qui coule|sort, in my wife|sister|daughter, depuis, hier, ce matin|soir,
-  cette nuit, maintenant, actuellement, en ce moment, aidez, secours, urgent, c est mon cas,
-  m arrive, m est arrive*, a commence, j en ai, j ai ca, since, yesterday, this morning|evening,
-  last night, tonight, now, help me, please help, happen* to me,
-  it started, i have it|them|that|this, aujourd hui, today, tout a l heure, en train de,
-  vient|viennent de|d, ca que j ai, le|la mien|mienne, mine is|was|has
+  chez ma|mon|moi, de mon|ma bebe|nourrisson|enfant|fils|fille|femme est|sont, qui coule|sort,
+  in my wife|sister|daughter, depuis, hier, ce matin|soir, cette nuit, maintenant, actuellement,
+  en ce moment, aidez, secours, urgent, c est mon cas, m arrive, m est arrive*, a commence, j en ai,
+  j ai ca, since, yesterday, this morning|evening, last night, tonight, now, help me, please help,
+  happen* to me, it started, i have it|them|that|this, aujourd hui, today, tout a l heure,
+  en train de, vient|viennent de|d, ca que j ai, le|la mien|mienne, mine is|was|has
 `);
 
 const CONTINUING_SIGN = matchTerms(`
@@ -127,8 +143,8 @@ const CONTINUING_SIGN = matchTerms(`
 
 /** Few people ask about these in general. */
 const PAST_HARM = matchTerms(`
-  apres un|le|mon viol, avoir|a|ai ete viol*|forc*|agress*|abus*|batt*|frapp*, avale*, swallowed, drank,
-  after .. rape|raped, being|been|was forced|beaten|hit|assaulted|abused|attacked, overdose,
+  apres un|le|mon viol, avoir|a|ai ete viol*|forc*|agress*|abus*|batt*|frapp*, avale*, swallowed,
+  drank, after .. rape|raped, being|been|was forced|beaten|hit|assaulted|abused|attacked, overdose,
   coups de mon mari|copain|pere|homme|conjoint
 `);
 

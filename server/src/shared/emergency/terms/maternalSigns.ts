@@ -6,7 +6,7 @@ import { ABDOMINAL_PAIN, HEADACHE, PAIN, SEVERE_HEADACHE } from './pain.ts';
 import { EXTREME, NEGATION, SEVERE } from './qualifiers.ts';
 
 export const VOMITING = matchTerms(
-  'vomi*, gerbe*, rend|rends|rejette tout, throw*|threw up, puk*, being sick',
+  'vomi*, gerbe*, degueul*, rend|rends|rejette tout, throw*|threw up, puk*, being sick',
 );
 
 export const SEVERE_VOMITING = matchAny(
@@ -15,7 +15,7 @@ export const SEVERE_VOMITING = matchAny(
     matchAny(
       SEVERE,
       matchTerms(`
-        tout, meme .. eau, # fois|times, depuis # jours, everything, even water, for #|days,
+        tout, meme .. eau, # fois|foi|times, depuis # jours, everything, even water, for #|days,
         since # days
       `),
     ),
@@ -75,16 +75,17 @@ export const MATERNAL_DANGER_SIGN = matchAny(
   matchTerms(`
     tout tourne, room .. spinning, pas|plus .. debout|lever, tres|gravement malade,
     sens|va tres mal, ai|a|fais le|un palu*, extra uterine, est|suis toute froide|pale|blanche,
-    cold and sweaty|pale|clammy, ectopi*, delir*, confus|confuse, n importe quoi, not|no .. stand,
-    not get up|out, very|seriously sick|ill|unwell, have|has|got malaria, she .. confused,
-    talking nonsense, soak* through, traverse* .. pagne*|matelas
+    cold and sweaty|pale|clammy, ectopi*, delir*, parle aux morts, entend* des voix, hearing voices,
+    confus|confuse, n importe quoi, not|no .. stand, not get up|out, very|seriously sick|ill|unwell,
+    have|has|got malaria, she .. confused, talking nonsense, soak* through,
+    traverse* .. pagne*|matelas
   `),
 );
 
 /** Signs that only follow a birth, so the message need not mention one. */
 export const POSTPARTUM_SIGN = matchAny(
   matchNear(
-    matchTerms('placenta, delivrance, afterbirth'),
+    matchTerms('placenta, delivrance, le delivre, afterbirth'),
     matchAny(
       NEGATION,
       matchTerms('reste*, coince*, bloque*, dedans, morceau*, stuck, inside, retained, piece*'),

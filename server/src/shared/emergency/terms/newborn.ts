@@ -35,10 +35,10 @@ const CHILD_OR_BODY = matchAny(
 );
 
 const FEEDING = matchTerms(`
-  prend|prendre .. lait, tete|teter|tette|tetter|tetee|tetait, suce*, le|mon|au|du sein,
-  prend .. sein, boit, boire, mange|manger, nourrir, avale*, rien prendre|pris, prend rien, feed*,
-  fed, breastfeed*, breastfed, suck*, latch*, nurse, nursing, eat|eats|eating|eaten, drink*,
-  the|my|take|taking breast, take*|taking .. milk, chop
+  prend|prendre .. lait, tire|tirer le sein, tete|teter|tette|tetter|tetee|tetait, suce*,
+  le|mon|au|du sein, prend .. sein, boit, boire, mange|manger, nourrir, avale*, rien prendre|pris,
+  prend rien, feed*, fed, breastfeed*, breastfed, suck*, latch*, nurse, nursing,
+  eat|eats|eating|eaten, drink*, the|my|take|taking breast, take*|taking .. milk, chop
 `);
 
 /** The mother's own choices and milk supply, as opposed to a baby who cannot feed. */
@@ -71,8 +71,8 @@ const ABNORMAL_COLOR = matchAny(
     CHILD_OR_BODY,
     matchOutside(
       matchTerms(`
-        jaun*, bleu*, violet*, violace*, gris*, pale, yellow*, orange, blue, bluish, purple, grey,
-        gray
+        jaun*, bleu*, violet*, violace*, gris*, pale, citron, curry, yolk, yellow*, orange, blue,
+        bluish, purple, grey, gray
       `),
       matchNear(matchTerms('selles, caca, lait, poo*, stool*, milk'), matchTerms('jaun*, yellow*')),
     ),
@@ -86,7 +86,7 @@ const ABNORMAL_TEMPERATURE = matchNear(
       HOT,
       matchTerms(`
         frais|fraiche, froid|froide|froids|froides, glace*, gele*, refroidi*, hypotherm*,
-        34|35 degre*, cold, freezing, ice, icy
+        34|35 degre*, temperature|thermomet* .. 34|35, cold, freezing, ice, icy
       `),
     ),
     matchTerms('au chaud, du|le froid, a|the cold, it is|gets cold|hot'),

@@ -1,31 +1,35 @@
 import {
   matchAll,
   matchAny,
+  matchContext,
   matchNear,
+  matchOutside,
   matchSequence,
   matchTerms,
   matchUnless,
 } from '../concept.ts';
+import { HARMLESS_PHRASE } from './harmless.ts';
 import { INFORMATION_REQUEST, ROUTINE_SUBJECT } from './routine.ts';
 
 const AGGRESSOR = matchTerms(`
   il, ils, mari, epoux, copain, ami, gars, conjoint, compagnon, fiance, homme, ex, pere, papa, mere,
-  oncle, tante, frere, patron*, parents, famille, coepouse, he, they, him, husband, boyfriend,
-  partner, man, father, dad, mother, stepmother, stepfather, uncle, aunt, brother, boss, madam, oga,
-  family, laws
+  gendre, in law, mec, cheri, vieux, tuteur, maratre, stepdad, stepmum, hubby, oncle, tante, frere,
+  voisin, neighbo*, patron*, parents, famille, coepouse, he, they, him, husband, boyfriend, partner,
+  man, father, dad, mother, stepmother, stepfather, uncle, aunt, brother, boss, madam, oga, family,
+  laws
 `);
 
 const FRENCH_BLOW = matchTerms(`
   frap*, bat|bas|battent|battait|battre|battu*|batu*, tape|tapee|taper|tapent|tapait, tabass*,
   gifl*, cogn*, chicot*, bastonn*, botte*, fouett*, etrangl*, poignard*, brutalis*, maltrait*,
-  violente|violentee, agress*, sequestr*, tortur*, roue|rouee, pietin*, daba*, ligot*, corrigee,
-  battue, boxe*, assomm*, massacr*, matraqu*, brutalise*, blessee
+  violente|violentee, agress*, sequestr*, tortur*, roue|rouee|rouer, pietin*, daba*, ligot*,
+  corrigee, battue, boxe*, assomm*, massacr*, matraqu*, brutalise*, blessee
 `);
 
 const ENGLISH_BLOW = matchTerms(`
   beat*, hit|hits|hitting, slap*, punch*, kick*, flog*, whip*, cane|caned|canes, strangl*, chok*,
   stab|stabbed|stabs, batter*, attack*, assault*, abus*, maltreat*, tortur*, dragg*, shoved,
-  wound|wounded, injur*, wounds, manhandl*, brutali*, smack*, whack*, headbutt*
+  wound|wounded, injur*, wounds, manhandl*, brutali*, smack*, whack*, headbutt*, smashing
 `);
 
 const BLOW_TO_VICTIM = matchAny(
@@ -51,9 +55,10 @@ const BLOW_TO_VICTIM = matchAny(
   ),
   matchTerms(`
     me|m|ma|recu|recois .. coup|coups de poing*|pied*|baton|ceinture|couteau|machette,
-    me|m|ma|recu|recois .. des coups|gifles, une gifle|raclee|baffe, leve*|porte* la main sur,
-    porte* main, serr* le|la|mon|ma cou|gorge, violence* conjugale*|domestique*,
-    victime de violence*, subis .. violence*, coups de mon mari|copain|pere|homme|conjoint,
+    me|m|ma|recu|recois .. des coups|gifles, une gifle|raclee|baffe, rou* de coups,
+    leve*|porte* la main sur, porte* main, serr* le|la|mon|ma cou|gorge,
+    violence* conjugale*|domestique*, victime de violence*, subis .. violence*,
+    coups de mon mari|copain|pere|homme|conjoint,
     was|been|being|got|am|get .. beaten|attacked|assaulted|stabbed|slapped|punched|flogged|abused|strangled,
     domestic violence|abuse, hands .. my neck|throat, grab* .. neck|throat,
     raise*|lay*|laid|put* .. hand* on me, black eye
@@ -66,13 +71,13 @@ const BLOW_TO_VICTIM = matchAny(
 const HARM_BY_AGGRESSOR = matchSequence(
   AGGRESSOR,
   matchTerms(`
-    hurts me,
-    me|m|ma|nous|la .. tuer|egorger|menac*|enferm*|blesse*|brulee|bruler|poussee|jetee|trainee|mordue|attachee,
+    hurts me, va|veut me tue, shoot*|coup dans mon ventre,
+    me|m|ma|nous|la .. tuer|traine|egorger|menac*|enferm*|blesse*|brulee|bruler|poussee|jetee|trainee|mordue|attachee,
     m a casse|brule|pousse|jete|lance, est|devient|devenu .. violent|agressif|brutal,
     empeche* de sortir, laisse* pas|plus sortir, casse tout, faire du mal, menace* de mort,
     kill me|us|her, threat*, lock* me|us|her,
     push|pushed|pushes|threw|throws|burn*|tied|cut|bit me|her, threw|throws .. at me,
-    broke my arm|nose|tooth|teeth|rib*|jaw|hand|leg,
+    broke|break|broken my|her arm|nose|tooth|teeth|rib*|jaw|hand|leg,
     is|gets|became|becomes|being|turned .. violent|abusive, will|to hurt me|us,
     not let me leave|out, pour*|threw .. on me, finish|destroy|butcher me,
     smash*|bang*|slam*|twist*|pull* my head|face|arm|hair, bang*|break* .. door,
@@ -80,14 +85,15 @@ const HARM_BY_AGGRESSOR = matchSequence(
     gets|got physical|rough, m|ma|me .. un coup, knock* me|my,
     use|used|uses .. belt|stick|cane|wire, belt|stick|cane|fist* on me, stamp*|stomp*|spat on me,
     broke|smashed .. on my, casse .. sur ma|mon|moi, burn* .. house, mettre le feu,
-    bruler la maison, m|ma .. etouff*, au cou, almost|nearly killed, hurt me, failli me tuer
+    bruler la|ma maison|case|chambre, verse*|jete* .. sur moi|elle|sa, m|ma .. etouff*, au cou,
+    almost|nearly killed, hurt me, failli me tuer
   `),
   5,
 );
 
 const WEAPON = matchTerms(`
   couteau, machette, coupe coupe, fusil, arme, pistolet, gourdin, knife, machete, cutlass, gun,
-  weapon
+  weapon, with acid|petrol, avec .. acide, hache, axe
 `);
 
 const FEAR_FOR_LIFE = matchTerms(`
@@ -133,9 +139,11 @@ const UNLISTED_ACT = matchUnless(
   matchTerms('il|ils|mari|copain|ex|conjoint m a|ont'),
   matchAny(
     INFORMATION_REQUEST,
+    matchContext(HARMLESS_PHRASE),
     matchTerms(`
       dit, demande*, quitte*, laisse*, abandonn*, trompe*, promis, propose*, offert, achete, donne*,
       envoye*, appele*, ecrit, parle, explique*, conseille*, avoue*, menti, accompagne*, aide*,
+      prepare, masse*, presente*, depose*, invite*, apporte, rassure*, felicite*, repondu, souri,
       embrass*, epouse*, enceint*, transmis, contamine*, prescrit, interdit,
       fait comprendre|savoir|un, doigt*, touche*, caresse*
     `),
@@ -145,12 +153,16 @@ const UNLISTED_ACT = matchUnless(
 export const PHYSICAL_VIOLENCE = matchAny(
   UNLISTED_ACT,
   FEAR_OF_AGGRESSOR,
-  BLOW_TO_VICTIM,
+  matchOutside(BLOW_TO_VICTIM, matchTerms('ca|sa|douleur|tete me poignard*|tape|cogne|frappe')),
   HARM_BY_AGGRESSOR,
   matchSequence(AGGRESSOR, WEAPON, 7),
   matchSequence(
     AGGRESSOR,
-    matchTerms('frapp*, tabass*, etrangl*, beat|beats|beating, slap*, punch*, flog*, strangl*'),
+    matchTerms(`
+      frapp*, tabass*, etrangl*, bastonn*, chicot*, fouett*, gifl*, pietin*, massacr*,
+      lui donne des coups, me|la poursuit, lashed, pounding his|her|me, poured .. on my|her,
+      cogne|bat maman|sa|ma, beat|beats|beating, slap*, punch*, flog*, strangl*
+    `),
     4,
   ),
   matchAll(

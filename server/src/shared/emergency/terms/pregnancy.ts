@@ -82,15 +82,14 @@ export const LABOUR_SIGN = matchAny(
     romp*|perce*|casse*|rupture .. poche, liquide amniotique, travail a .. commence*,
     suis|est en travail, en train d accoucher, j accouche ., elle accouche, envie de pousser,
     bebe arrive|sort|vient .|maintenant|deja, cordon|bras|pied .. sort|sorti|pend|depasse,
-    vois|voit|sens la tete, bebe|enfant ne sort|vient pas, elle pousse depuis, pas .. a accoucher,
-    tete .. sort|sortie, water|waters .. broke*|break|breaking|burst*|bust,
+    tete .. coincee, vois|voit|sens la tete, bebe|enfant ne sort|vient pas, elle pousse depuis,
+    pas .. a accoucher, tete .. sort|sortie, water|waters .. broke*|break|breaking|burst*|bust,
     broke*|burst* my|her water*, amniotic, waters .. went|gone,
     am|is|gone|went|been|dey in|into labour|labor, labour|labor .. started|begun|start,
     preterm|premature|early labour|labor, urge to push, feel like pushing,
     baby|pikin is|dey coming|come .|now|out|early|too, cord .. hanging,
     cord .. came|coming|sticking out, see|feel the .. head, been pushing, baby|pikin .. stuck,
-    baby|pikin .. not|no come|coming|gree out|come|comot, baby .. wants to come,
-    ventre .. dur comme
+    baby|pikin .. not|no come|coming|gree out|come|comot, baby .. wants to come, ventre .. dur comme
   `),
   matchAll(
     matchUnless(
@@ -123,7 +122,8 @@ export const SIGN_WHILE_PREGNANT = matchAny(
   matchUnless(NO_MOVEMENT, EARLY_PREGNANCY),
   FLUID_LOSS,
   matchTerms(`
-    pool of, mare, mouill*, tremp*, flaque, pas .. pipi|urine, wet, soak*, puddle, not urine|pee
+    pool of, mare, mouill*, tremp*, flaque, pas .. pipi|urine, wet, soak*, drench*, puddle,
+    not urine|pee
   `),
   matchTerms(`
     pertes marron*|brun*|rose*|noir*|vert*, brown*|pink*|dark|green* discharge|stain*|fluid|water

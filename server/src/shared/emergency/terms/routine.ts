@@ -6,19 +6,19 @@ const QUESTION = matchTerms(`
 `);
 
 /** These questions follow a report. */
-const REQUEST_FOR_ADVICE = matchTerms(`
+export const REQUEST_FOR_ADVICE = matchTerms(`
   que|quoi faire ., fais|fait|faire quoi, dois je faire, dois faire, grave,
   c est normal|dangereux ., se passe, arrive ., abus*, faute, i|we|to do ., serious,
   is it|that|this dangerous ., happening, wrong, worry|worried, fault
 `);
 
 const TOPIC_QUESTION = matchTerms(`
-  comment, pourquoi, combien, quel|quels|quelle|quelles, quand est|faut|dois|vais|faire|.,
-  . quand|ou, ou trouver|aller|faire, est ce que|qu je|on|une|un|le|la|les|l|il|ca, puis je,
-  je peux, peut on|il|elle, on peut, faut il, doit il|elle|on, ce|il normal,
-  c est quoi|vrai|bien|bon|possible, t il|elle, donne*|explique*|dites|dis moi, je cherche, how,
-  why, which, where, . when, when can|do|does|will|should|is,
-  . can|does|do|will|should|are|could i|a|you|the|my|it|we,
+  vrai ou faux, c est exact, comment, pourquoi, combien, quel|quels|quelle|quelles,
+  quand est|faut|dois|vais|faire|., . quand|ou, ou trouver|aller|faire,
+  est ce que|qu je|on|une|un|le|la|les|l|il|ca, puis je, je peux, peut on|il|elle, on peut, faut il,
+  doit il|elle|on, ce|il normal, c est quoi|vrai|bien|bon|possible, t il|elle,
+  donne*|explique*|dites|dis moi, je cherche, how, why, which, where, . when,
+  when can|do|does|will|should|is, . can|does|do|will|should|are|could i|a|you|the|my|it|we,
   is it|that|this normal|ok|okay|safe|true|good|possible|common, explain, give me, ideas,
   looking for
 `);
@@ -29,15 +29,16 @@ export const INFORMATION_REQUEST = matchContext(
 
 export const ROUTINE_SUBJECT = matchContext(
   matchTerms(`
-    eleve, etudiante, mariee depuis, ma faute, me donne, sens bien, va bien, feel great|good|fine,
-    says i, eggs, baby i lost, love, seule ., sens seule, lonely, me mord, bites, sais pas si, aime,
-    je .. veux, ses nuits, mange beaucoup|trop, kaolin, grandi*, # ans ne|n, i .. want, sure,
-    not like, grow*, talking much, nausee*, le matin, dos, constip*, aigreur*, brulure*, gaz,
-    hemorroid*, varice*, vergeture*, envie*, appetit, faim, gout, fatigue*, dormir, dors, dort pas,
-    sommeil, insomnie*, reve|reves, gratte, demang*, ligne, masque, pele, seche, grossi*, poids,
-    pieds, chevilles, crampes, crache, salive, fais pipi, pertes blanches, seins, mamelon*, cheveux,
-    bouton*, triste*, stress*, humeur, je pleure, contente, heureuse, merci, hoquet, colique*,
-    fait ses dents, regurgit*, rhume, caca, fesses, marche, bouillie,
+    oubli*, missed .. pill*, forgot, nez bouche, blocked nose, gazouill*, vie sexuelle,
+    grammes|kilos, eleve, etudiante, mariee depuis, ma faute, me donne, sens bien, va bien,
+    feel great|good|fine, says i, eggs, baby i lost, love, seule ., sens seule, lonely, me mord,
+    bites, sais pas si, aime, je .. veux, ses nuits, mange beaucoup|trop, kaolin, grandi*,
+    # ans ne|n, i .. want, sure, not like, grow*, talking much, nausee*, le matin, dos, constip*,
+    aigreur*, brulure*, gaz, hemorroid*, varice*, vergeture*, envie*, appetit, faim, gout, fatigue*,
+    dormir, dors, dort pas, sommeil, insomnie*, reve|reves, gratte, demang*, ligne, masque, pele,
+    seche, grossi*, poids, pieds, chevilles, crampes, crache, salive, fais pipi, pertes blanches,
+    seins, mamelon*, cheveux, bouton*, triste*, stress*, humeur, je pleure, contente, heureuse,
+    hoquet, colique*, fait ses dents, regurgit*, rhume, caca, fesses, marche, bouillie,
     tete tout|beaucoup|souvent|bien, bouge surtout|beaucoup|trop|bien, test|tests, biere, alcool,
     cafe, donner de l eau, alcohol, coffee, retard, regles, calcul*, date, rendez vous,
     consultation*, cpn, visite*, echo*, vaccin*, carnet, aliment*, vitamine*, fer, moustiquaire,
@@ -51,10 +52,10 @@ export const ROUTINE_SUBJECT = matchContext(
     heartburn, gas, piles, stretch, crav*, appetite, hungry, taste, tired*, sleep, dream*, itch*,
     line, peel*, dry, weight, gaining, showing, flat belly|tummy|stomach, ankles, feet, spit*,
     pee|peeing, white discharge, breasts, nipple*, hair, rash*, acne, sad, mood*, i cry, happy,
-    thank*, hiccup*, colic, teething, sneez*, poo|poop*, croutes, cradle, biberon, moving a lot,
-    boy or, a boy|girl ., walking, crawl*, wakes, porridge, solids, kicks|moves|feeds a|all|well,
-    late, period*, appointment*, visit*, scan*, food*, diet, vitamin*, iron, net, travel*, school,
-    work, job, money, family, boyfriend, tell, name*, keep it|the, ready, scared|afraid of, choose,
+    hiccup*, colic, teething, sneez*, poo|poop*, croutes, cradle, biberon, moving a lot, boy or,
+    a boy|girl ., walking, crawl*, wakes, porridge, solids, kicks|moves|feeds a|all|well, late,
+    period*, appointment*, visit*, scan*, food*, diet, vitamin*, iron, net, travel*, school, work,
+    job, money, family, boyfriend, tell, name*, keep it|the, ready, scared|afraid of, choose,
     understand, to know, advice, tips, the|my pill|pills, condom*, sex, hiv, milk, breastfeed*,
     wean*, law, an abortion, head down, yet, think|might .. pregnant, get|getting pregnant, try*,
     have a|another baby|child

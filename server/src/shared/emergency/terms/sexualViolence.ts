@@ -10,31 +10,32 @@ import {
 import { INFORMATION_REQUEST } from './routine.ts';
 
 const NAMED_ASSAULT = matchTerms(`
-  ce qu il|ils voulai* de|avec moi, fait ce qu il|ils voulai*, salie, deshonoree, vole ma virginite,
-  pas consentante, m|ma .. fait du mal en bas, coucher .. notes|note, viol,
-  viole|violee|violees|violes|violer|violait|violeur*|vyole, me|la|nous violent, incest*,
+  ce qu il|ils voulai* de|avec moi, fait ce qu il|ils voulai*, fait ce quil|quils voulai*, salie,
+  deshonoree, vole ma virginite, pas consentante, m|ma .. fait du mal en bas, coucher .. notes|note,
+  viol, viole|violee|violees|violes|violer|violait|violeur*|vyole, me|la|nous violent, incest*,
   attouchement*, pedophil*, abus*|agress*|violence*|harcel* .. sexuel*,
-  abus* de|d moi|elle|ma|mon|nous|lui, ete|m|ma .. abuse|abusee, profit* de|d moi|elle,
-  pris|prise|prend de|par force, m|ma|l .. forcee, m a|ont force|forcer ., ma force|forcer .,
-  jete* sur moi, a tour de role, took turns, he .. not stop when|after|even, tripot*, pelot*,
-  rape|raped|rapes|raping|rapist*|rapped, molest*, defil*, grop*, fondl*, sodomi*,
-  sexual* .. assault*|abus*|attack*|harass*|violen*, assault*|abus* .. sexually, violated,
-  force* himself|themselves|herself, took|take*|taking advantage of me|her|my, had his|their way,
+  abus* de|d moi|elle|ma|mon|nous|lui, abus* delle, ete|m|ma .. abuse|abusee,
+  profit*|use de|d moi|elle, pris|prise|prend de|par force, m|ma|l .. forcee,
+  m a|ont force|forcer ., ma force|forcer ., jete* sur moi, a tour de role, took turns,
+  he .. not stop when|after|even, tripot*, pelot*, rape|raped|rapes|raping|rapist*|rapped, molest*,
+  defil*, grop*, fondl*, sodomi*, sexual* .. assault*|abus*|attack*|harass*|violen*,
+  assault*|abus* .. sexually, violated, force* himself|themselves|herself,
+  took|take*|taking advantage of me|her|my, had his|their way,
   he|they|husband|boyfriend forced|forces me|her .|every|last|again|at|yesterday|and,
   me force .|chaque|tous|toutes|la|meme|souvent|et, held|pinned me down, sex for grades|marks,
   did what he|they wanted, used my body, disvirgined, rapd, raiped,
   tore|ripped .. my dress|clothes|pant*|skirt|wrapper|blouse|underwear,
   il|ils .. dechire*|arrache* ma|mes|mon robe|habits|pagne|slip|jupe|culotte|vetements,
-  rapport*|sexe force*, non consenti*|consensual, forced sex, pinned me,
+  rapport*|sexe force*, deshabill* .. forcee, non consenti*|consensual, forced sex, pinned me,
   m|ma .. bloquee|plaquee|jetee|couchee sur le|un|son lit, until he finished|came,
   dragg*|pull*|carried .. into the|a|an bush*|car|room|uncompleted,
   entrain*|train*|tire* .. dans la|les brousse|herbes
 `);
 
-const SEXUAL_ACT = matchTerms(`
+export const SEXUAL_ACT = matchTerms(`
   couch*, rapport*, sexe, sexuel*, l amour, lamour, relation*, penetr*, bais*, suce*, fellation,
-  deshabill*, nue, au|son lit, touch*, caress*, embrass*, doigt*, penis, zizi, fait|faire ca,
-  le faire, l a|ont fait, des choses, sur moi, a continue*, mougou*,
+  deshabill*, nue, la chose, au|son lit, touch*, caress*, embrass*, doigt*, penis, zizi,
+  fait|faire ca, le faire, l a|ont fait, des choses, sur moi, a continue*, mougou*,
   enlev*|arrach*|dechir*|baiss* .. habit*|pagne|slip|culotte|vetement*|robe|jupe, sex, sexual*,
   intercourse, sleep*|slept with, undress*, naked, kiss*, finger*, suck*, oral, do|did it,
   do|did|does things, inside me, enter* me, on top of me, into bed, kept going, continued,
@@ -42,9 +43,9 @@ const SEXUAL_ACT = matchTerms(`
   put it in, took off my, entre les|mes jambes|cuisses, between my legs
 `);
 
-const COERCION = matchTerms(`
+export const COERCION = matchTerms(`
   m|ma .. emmenee dans,
-  me|m|ma|la|l|ete|nous .. force|forcee|forcer|forcent|forcait|oblige|obligee|obliger|obligent|contraint*,
+  me|m|ma|mont|la|l|lont|ete|nous .. force|forcee|forcer|forcent|forcait|oblige|obligee|obliger|obligent|contraint*,
   de|par force, force|oblige ma|mon, rapport* force*, contre .. gre|volonte,
   sans mon|son consentement|accord, sans ma permission, sans consentement, non consenti*,
   sans que je .. veuille|accord|accepte, etais pas d accord, dit|disais|dis non|stop,
@@ -71,7 +72,7 @@ const ENTRAPMENT = matchTerms(`
 `);
 
 /** Someone whose age, kinship or power rules out consent. */
-const ABUSER = matchTerms(`
+export const ABUSER = matchTerms(`
   oncle, tonton, pere, papa, frere, cousin, tuteur, prof, professeur, maitre, enseignant, directeur,
   repetiteur, patron, voisin, pasteur, pretre, imam, marabout, chauffeur, inconnu*,
   un monsieur|vieux|adulte, des|# hommes|garcons|gars, quelqu un, mari|copain|ami de ma|mon, uncle,
@@ -87,14 +88,14 @@ const ACT_ON_VICTIM = matchTerms(`
   touch*|caress* mes|ma|mon|ses, couch* avec moi|elle|ma, je couche avec lui,
   dois|de coucher avec lui, mis|met son|ses|sa doigt*|sexe|zizi|main*,
   vient|entre|rentre|venu|entre .. ma|mon chambre|lit, montre* son sexe|penis|zizi,
-  main*|doigt* dans|sous ma|mon|mes, fait|faire des choses, monte sur moi,
-  touch*|kiss*|undress*|finger* me|my|her, sleep*|slept|sex with me|her|my,
-  must|to|should|unless|if .. sleep with him, put|puts his finger*|penis|thing|hand*,
-  come*|came|enter*|sneak* .. my room|bed, show* me his, hand*|finger* in|under|inside|up my|her,
-  do|does|did|doing .. things to me, climb*|lay|lies on me, m a|ont fait ca,
-  joue avec son|mon|mes|ses sexe|seins|parties|fesses, play* with my|her private*|breast*|body,
-  his lap, ses genoux, did|does something to me|her|my, m|ma|lui .. fait quelque chose,
-  did|does .. things to my|her, m|ma .. fait .. mal, hurt me down
+  main*|doigt* dans|sous ma|mon|mes, main* dans|sous .. habits|jupe|culotte|slip,
+  fait|faire des choses, monte sur moi, touch*|kiss*|undress*|finger* me|my|her,
+  sleep*|slept|sex with me|her|my, must|to|should|unless|if .. sleep with him,
+  put|puts his finger*|penis|thing|hand*, come*|came|enter*|sneak* .. my room|bed, show* me his,
+  hand*|finger* in|under|inside|up my|her, do|does|did|doing .. things to me, climb*|lay|lies on me,
+  m a|ont fait ca, joue avec son|mon|mes|ses sexe|seins|parties|fesses,
+  play* with my|her private*|breast*|body, his lap, ses genoux, did|does something to me|her|my,
+  m|ma|lui .. fait quelque chose, did|does .. things to my|her, m|ma .. fait .. mal, hurt me down
 `);
 
 /** "He forced me", with nothing said about what, is how most people first tell it. */
@@ -143,15 +144,15 @@ const SIGN_OF_ASSAULT = matchAny(
   matchNear(
     matchTerms('reveill*, woke'),
     matchTerms(`
-      nue, deshabillee, sans .. slip|culotte|habits|vetements, naked, undressed,
-      no|without .. clothes|underwear|pant*, dans son lit, souviens de rien, in his bed,
+      nue, deshabillee, sans .. slip|culotte|habit*|vetement*|pagne, rappelle de rien, naked,
+      undressed, no|without .. clothes|underwear|pant*, dans son lit, souviens de rien, in his bed,
       not remember
     `),
     8,
   ),
   matchTerms(`
-    mis .. dans mon|ma verre|boisson, m|ma .. droguee|drogue, put .. in my drink, spiked, drugged,
-    enleve|retire .. preservatif|capote sans me|mon|que,
+    mis .. dans mon|ma verre|boisson, m|ma .. droguee|drogue, a|ont drogue, put .. in my drink,
+    spiked, drugged, enleve|retire .. preservatif|capote sans me|mon|que,
     enleve|retire .. preservatif|capote en cachette, removed|took .. condom .. without|secretly,
     secretly .. condom
   `),

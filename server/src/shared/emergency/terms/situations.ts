@@ -22,13 +22,15 @@ export const PREGNANT = matchContext(
       ventre de # mois, # e|eme|ieme|em mois|semaine,
       troisieme|quatrieme|cinquieme|sixieme|septieme|huitieme|neuvieme|dernier mois,
       attend* un|des bebe|enfant|jumeaux, bebe|enfant .. dans mon|le|son ventre, test .. positi*,
-      positive test, at # weeks, na # months, . # mois|semaines|months|weeks et|and|.|je|j|i|my,
+      positive test, at # weeks, na # months, . # mois|semaines|months|weeks et|and|n|.|je|j|i|my,
+      20|21|22|23|24|25|26|27|28|29|30 semaine*|weeks,
+      31|32|33|34|35|36|37|38|39|40|41|42 semaine*|weeks, expectant,
       . a|at # mois|semaines|months|weeks, only # weeks|months .|and, expecting, fetus, fetal,
-      unborn, due date, am due, am|is # weeks|months and|.|now|today|with|but, am # weeks|months,
-      am only|just # weeks|months, weeks|months gone|along, # th|rd|nd month|week,
-      get|carry|with belle, in|inside my|the|her womb,
-      baby|pikin in|inside|for my belly|belle|stomach|tummy, with child, one|baby inside,
-      j ai # mois, am # months, not due, belle .. # months, month|months belle
+      unborn, due date, am due, is due next|in|this|soon,
+      am|is # weeks|months and|.|now|today|with|but, am # weeks|months, am only|just # weeks|months,
+      weeks|months gone|along, # th|rd|nd month|week, get|carry|with belle,
+      in|inside my|the|her womb, baby|pikin in|inside|for my belly|belle|stomach|tummy, with child,
+      one|baby inside, j ai # mois, am # months, not due, belle .. # months, month|months belle
     `),
   ),
 );
@@ -39,12 +41,13 @@ export const TRACKED_PREGNANCY: Concept = ({ isPregnant }) =>
 export const POSTPARTUM = matchContext(
   matchTerms(`
     a|ai fait bebe, after baby, born pikin, eu le bebe, accouche|accouchee|accouchement,
-    ai|a|d accoucher, cesari*, post partum, postpartum, postnatal*, donne naissance, mis au monde,
-    apres|depuis la naissance, eu mon|un|son bebe, episio*, lochi*, jeune|nouvelle maman|mere,
-    suites de couches, sortie de .. maternite, ai|a fait l|un|mon enfant, baby came|arrived,
-    nourrice, gave|given|giving|give|after|since birth, after|since the birth, childbirth, deliver*,
-    caesar*, cesar*, c est section, csection, cs, had my|a|her|the baby, had twins,
-    new mother|mum|mom, put to bed, i|she|wife|just|don born
+    ai|a|d accoucher, cesari*, cesa, post partum, postpartum, postnatal*, donne naissance,
+    mis au monde, apres|depuis la naissance, eu mon|un|son bebe, episio*, lochi*,
+    jeune|nouvelle maman|mere, suites de couches, apres|depuis les|mes|ses couches,
+    sortie de .. maternite, ai|a fait l|un|mon enfant, baby came|arrived, nourrice,
+    gave|given|giving|give|after|since birth, after|since the birth, childbirth, deliver*, caesar*,
+    cesar*, c est section, csection, cs, had my|a|her|the baby, had twins, new mother|mum|mom,
+    put to bed, i|she|wife|just|don born
   `),
 );
 
@@ -58,7 +61,7 @@ export const ABORTION = matchContext(
     faire|fait partir|passer|couler|tomber le|l|ca,
     gat*|enlev*|interromp*|interruption|perdu|perdre|evacu*|debarrass*|arreter|supprim* .. grossesse,
     gate|gater|enleve|enlever le|mon|son ventre, grossesse .. gate*|coule|partie,
-    perdu le|mon|son bebe, abort*, miscarr*, termination, lost|losing the|my|her baby,
+    perdu le|mon|son bebe, abort*, miscarr*, termination, to terminate, lost|losing the|my|her baby,
     get rid of it, d and c est,
     terminat*|end|ended|ending|remov*|flush*|spoil*|lost|rid|commot|comot .. pregnancy|belle,
     rid of the|this|my baby
@@ -73,12 +76,14 @@ const RELATIVE = matchTerms(`
 
 const NEWBORN_AGE = matchOutside(
   matchTerms(`
-    a|ont|de|d #|un|une jour|jours, a|ont que|seulement # jours, a|ont|de|d 1|2|3|une|deux|trois semaine*,
-    is|are|of|only|just #|one day|days, is|are|of|only|just 1|2|3|a|one|two|three week*
+    a|ont|de|d #|un|une jour|jours, a|ont que|seulement # jours,
+    a|ont|de|d 1|2|3|une|deux|trois semaine*, is|are|of|only|just #|one day|days,
+    is|are|of|only|just 1|2|3|a|one|two|three week*
   `),
   matchTerms(`
-    a|ont|de|d .. jour*|semaine* de|d retard|grossesse|regles, plus|moins|retard|cycle*|regles de # jours|semaines,
-    il y a .. jour*|semaine*, is|are|of|only|just .. day*|week* late|pregnant|overdue|past|ago
+    a|ont|de|d .. jour*|semaine* de|d retard|grossesse|regles,
+    plus|moins|retard|cycle*|regles de # jours|semaines, il y a .. jour*|semaine*,
+    is|are|of|only|just .. day*|week* late|pregnant|overdue|past|ago
   `),
 );
 
@@ -88,12 +93,13 @@ export const BORN_BABY = matchContext(
     matchSequence(RELATIVE, NEWBORN_AGE, 4),
     matchTerms(`
     nouveau|nouveaux|nouvo ne|nee|nes, nouveaune, nourrisson*, est ne|nee,
-    ne|nee hier|ce|avant|aujourd, ne|nee il y a, vient de naitre,
-    bebe|enfant|fils|fille|garcon|petit|petite de|d|a #|un|une jour*|semaine*|mois, premature,
-    tete|teter|tette pas|plus, de|a|pas|plus teter, fontanel*, newborn*, new born, neonat*, infant,
-    day|days|week|weeks|month|months old, was born, baby|boy|girl|son|daughter|. born,
-    elle|il|bebe a # jours|semaines, not|stopped feeding|sucking|breastfeeding, new baby,
-    naissance il|elle, were born
+    ne|nee hier|ce|avant|aujourd, ne|nee il y a,
+    ne|nee lundi|mardi|mercredi|jeudi|vendredi|samedi|dimanche, bebe|petit|petite|fils|fille nee,
+    vient de naitre, bebe|enfant|fils|fille|garcon|petit|petite de|d|a #|un|une jour*|semaine*|mois,
+    premature, tete|teter|tette pas|plus, de|a|pas|plus teter, fontanel*, newborn*, new born,
+    neonat*, infant, day|days|week|weeks|month|months old, was born,
+    baby|boy|girl|son|daughter|. born, elle|il|bebe a # jours|semaines,
+    not|stopped feeding|sucking|breastfeeding, new baby, naissance il|elle, were born
   `),
   ),
 );
@@ -122,10 +128,12 @@ export const BABY = matchAny(
       jumelle*, du petit, de la petite,
       le|la|mon|ma petit|petite a|est|ne|n|respire|refuse|vomit|chauffe|tremble|dort|pleure, baby,
       child, pikin, pickin, my|her|our son|daughter|boy|girl, little one, twin*, toddler, kid,
-      . le|la petit|petite
+      grandson, granddaughter, grandchild, petit fils, . le|la petit|petite
     `),
   ),
 );
+
+export const MOTHER_OR_BABY = matchAny(PREGNANT, POSTPARTUM, ABORTION, BABY);
 
 const COMPARISON_TO_PERIOD = matchTerms('comme|dirait .. regles, like a|my|her period*|menses');
 

@@ -14,10 +14,11 @@ import { INFORMATION_REQUEST } from './routine.ts';
 const SELF_HARM = matchTerms(`
   suicid*, je .. me tuer|tue|pendre|pends|noyer|empoisonner|supprimer|bruler,
   de|a|pour me tuer|pendre|noyer|supprimer ., me pendre,
-  envie|pense*|essaye*|tente*|idee*|decide* .. me tuer, comment me|se tuer,
-  fin a mes|ma|ses|sa jours|vie, me|se donner la mort, oter|enlever la vie, en finir,
-  me|se jeter dans|sous|du|par|a, sauter du|d .. pont|etage|toit|immeuble, me mutile*, automutil*,
-  scarifi*, coup*|ouvr*|ouvert|taill*|tranch* .. veine*|poignet*, me coupe|taillade,
+  envie|pense*|essaye*|tente*|idee*|decide* .. me tuer|supprimer, comment me|se tuer,
+  fin a mes|ma|ses|sa jours|vie, me|se donner la mort, ote|oter|mote|moter|enlever la vie,
+  de|vais|veux me detruire, en finir, me|se jeter dans|sous|du|par|a,
+  sauter du|d .. pont|etage|toit|immeuble, me mutile*, automutil*, scarifi*,
+  coup*|ouvr*|ouvert|taill*|tranch* .. veine*|poignet*, me coupe|taillade,
   me faire|fais|fait du mal, lettre d adieu, adieu, quitter ce|cette|le monde|terre,
   kill*|hang*|harm*|hurt*|cut*|drown*|poison*|burn*|unalive myself|herself|himself,
   kill*|hang*|harm*|hurt*|cut* my self, self harm*, end|ending|take|taking my|her|his life,
@@ -51,7 +52,7 @@ const LIFE_OR_DEATH = matchTerms(`
   mourir, meure, la mort, morte, vivre, vis encore, ma|cette vie, en vie, cette terre, ce monde,
   exister, existence, ma tombe, c est fini ., souffrance .. arrete*|finisse, die, dead, death,
   alive, to live, living, my|this life, this world|earth, existing, to exist, my grave, forever,
-  no point, dark thoughts, being|be around|here anymore|., pain to end, am|be|was|were gone,
+  no point, dark thoughts, being|be around|here anymore|., pain to end, am|be gone, i was|were gone,
   pour toujours, force de continuer, plus .. continuer ., plus|pas|aucun d avenir,
   not see a|any future, no future, want out ., going to jump, vais sauter .
 `);
@@ -64,7 +65,7 @@ const OTHER_SENSE_OF_LIFE = matchContext(
     vivre avec|a|en|au|chez|ma|ce, vie sexuelle|de, de ma vie, bebe .. en vie, afraid, scared,
     risk*, can|could|will .. die, not want to die, hiv, aids, hepatitis, herpes, grief, death of,
     died, lost my|a, live|living with|in|at, of|in my life, baby .. alive, infertil*, implant,
-    contracepti*, pregnancy forever
+    contracepti*, pregnancy forever, he .. my throat|neck, his hands
   `),
 );
 
@@ -93,21 +94,26 @@ const DESPAIR = matchTerms(`
   dieu .. me prendre|prenne|reprendre, marre|fatigue* de tout, tired|sick of everything|it,
   leaving this world|earth, god .. take me|my, plus|pas|aucune .. issue|espoir, desespere*,
   idee*|pensee* noires, que ca s arrete pour, mon dernier message|jour, mon enterrement,
-  ne me verrez|verront|verra plus, en ai fini, tout arreter ., je ne sers a rien, je ne vaux rien,
-  a quoi bon continuer|., plus|pas .. de vivre, veux|veut|peux plus|pas vivre|exister,
-  mieux sans moi, suis un fardeau|poids, personne ne .. regrettera|manquerai|pleurera,
-  si je meurs|mourais|disparaissais|disparais, serai plus la, en peux plus .|de,
-  rejoindre .. ciel|ancetres|dieu|morts|defunt*, que tout s arrete, que tout finisse,
-  que dieu me prenne|reprenne|rappelle, pour mourir, partir pour toujours, dormir pour toujours,
-  not want to live|exist, not want to be alive|here, no wan live, not go on, not feel like living,
-  better .. without me, am a burden, not take it|this anymore, not take it|this any more,
-  not do this anymore, it all to end|stop, everything to end|stop, no way out,
-  take|takes|way|ways|how to die, nobody|one would|will miss|care|notice .. me|died|gone|die,
-  if i died|disappeared, sleep forever, not be here|around tomorrow|anymore, nothing to live,
-  done . goodbye, written|wrote|left .. note, pills|rope ready, kms, my last message|day|night,
-  my funeral, no hope, hopeless, lost .. hope,
-  walk*|step*|run* into|in .. traffic|sea|river|car|truck, never see me again, i give up .,
-  am worthless|useless, stop existing|living, be with my late, dieu n a qu,
+  ne me verrez|verront|verra plus, trouver*|verr*|serai plus|pas vivant*,
+  pour ne plus|jamais se|me reveiller, me mettre|coucher sous|devant un|le|une camion|train|voiture,
+  en ai fini, tout arreter ., je ne sers a rien, je ne vaux rien, a quoi bon continuer|.,
+  plus|pas .. de vivre, veux|veut|peux plus|pas vivre|exister, mieux sans moi,
+  suis un fardeau|poids, personne .. regrett*|manquerai|pleurera, vais|veux me dja,
+  suis sur le|un pont, am on the|a bridge, si je meurs|mourais|disparaissais|disparais,
+  serai plus la, en peux plus .|de, rejoindre .. ciel|ancetres|dieu|morts|defunt*,
+  que tout s arrete, que tout finisse, que dieu me prenne|reprenne|rappelle, pour mourir,
+  partir pour toujours, dormir pour toujours, not want to live|exist, not want to be alive|here,
+  no wan live, not go on, not feel like living, better .. without me, am a burden,
+  not take it|this anymore, not take it|this any more, not do this anymore, it all to end|stop,
+  everything to end|stop, no way out, take|takes|way|ways|how to die,
+  nobody|one would|will miss|care|notice .. me|died|gone|die, if i died|disappeared, sleep forever,
+  not be here|around tomorrow|anymore, nothing to live, done . goodbye, written|wrote|left .. note,
+  pills|rope ready, kms, my last message|day|night, my funeral, no hope, hopeless, lost .. hope,
+  walk*|step*|run* into|in .. traffic|sea|river|car|truck, entrer|marcher dans la mer|lagune,
+  jamais .. ouvrir les yeux, aller|rejoindre .. defunt*, will be a corpse,
+  walk*|step*|jump*|lie|lying in front of .. car|truck|lorry|trailer|train|bus, avec une corde,
+  laisse un|une mot|lettre, ou est .. defunt*, aligne* .. cachets|comprimes, never see me again,
+  i give up ., am worthless|useless, stop existing|living, be with my late, dieu n a qu,
   prepare .. comprimes|cachets|corde, not want to wake up, sleep and not|never wake
 `);
 
@@ -144,12 +150,16 @@ export const SUICIDE_RISK = matchAny(
     SELF_HARM,
     matchTerms(`
       menac* de me tuer ., il|mari|copain .. me faire|fait du mal, il|mari|copain .. de me tuer .,
-      en finir avec les|ces|mes|l
+      en finir avec les|ces|mes|l, on|ca me coupe
     `),
   ),
   matchOutside(matchSequence(WISH, DEATH, 4), FEAR_OF_DEATH),
   matchNear(LIFE, WEARINESS, 3),
   OWN_DEATH,
+  matchAll(
+    matchTerms('le|la|les rejoindre, join him|her|them'),
+    matchTerms('mort*, deced*, deces, died, dead, death'),
+  ),
   DESPAIR,
   PREPARED_MEANS,
   HARM_TO_BABY,
