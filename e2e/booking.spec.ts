@@ -17,7 +17,11 @@ async function openSlotSheet(device: Device) {
   await device.tapControl('Akossiwa Mensah');
 }
 
-test('acceptance check 6: a declined booking shows declined, and its slot is open again', async ({ backend, device, openDevice }) => {
+test('acceptance check 6: a declined booking shows declined, and its slot is open again', async ({
+  backend,
+  device,
+  openDevice,
+}) => {
   const professional = await createProfessional(backend);
   await createSlot(backend, professional, { start: TOMORROW_MORNING });
   await device.signIn();
@@ -40,7 +44,11 @@ test('acceptance check 6: a declined booking shows declined, and its slot is ope
   await expect(device.getControl('10 h 30', 'radio')).toBeVisible();
 });
 
-test('acceptance check 7: cancelling 1 h before is refused with the 2-hour notice', async ({ backend, device, openDevice }) => {
+test('acceptance check 7: cancelling 1 h before is refused with the 2-hour notice', async ({
+  backend,
+  device,
+  openDevice,
+}) => {
   const professional = await createProfessional(backend);
   const member = await device.signIn();
   await createRequestedBooking(backend, { member, professional, start: '2027-03-22T10:00:00Z' });
@@ -73,7 +81,10 @@ test('a member books a later day in six taps from Home', async ({ backend, devic
   await expect(device.getText('Demande envoyée')).toBeVisible();
 });
 
-test('a slot taken by another member is refused, and the remaining times show', async ({ backend, device }) => {
+test('a slot taken by another member is refused, and the remaining times show', async ({
+  backend,
+  device,
+}) => {
   const professional = await createProfessional(backend);
   const slot = await createSlot(backend, professional, { start: TOMORROW_MORNING });
   await createSlot(backend, professional, { start: TOMORROW_AFTERNOON });
@@ -104,7 +115,11 @@ test('a phone in Benin shows the appointment an hour later', async ({ backend, o
 test('Join on Home opens the consultation room', async ({ backend, device }) => {
   const professional = await createProfessional(backend);
   const member = await device.signIn();
-  const { id } = await createConfirmedBooking(backend, { member, professional, start: '2027-03-22T09:08:00Z' });
+  const { id } = await createConfirmedBooking(backend, {
+    member,
+    professional,
+    start: '2027-03-22T09:08:00Z',
+  });
   await device.syncNow();
 
   await device.tapControl('Rejoindre');

@@ -11,7 +11,9 @@ function addShareRoutes({ server, phone }, accesses) {
     const expiresAt = addMilliseconds(phone.clock.now(), CARD_SHARE_DURATION_MINUTES * MINUTE_MS);
     return Object.assign(sharing, { sharedUntil: expiresAt.toISOString() });
   });
-  server.setHandler('delete', '/me/card-share', () => Object.assign(sharing, { sharedUntil: null }));
+  server.setHandler('delete', '/me/card-share', () =>
+    Object.assign(sharing, { sharedUntil: null }),
+  );
 }
 
 /** `records` maps a record type to one record, and `switches` a phone switch to its value. */

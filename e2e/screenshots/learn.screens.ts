@@ -53,21 +53,21 @@ test('learn: pregnancy and announcements', async ({ device, captureScreen }) => 
   await captureScreen('learn-read-pregnant', device.getText(t('learn.player.status.live')));
   await device.tapControl(t('learn.announcements.title'));
   await captureScreen('learn-announcements', device.getText(SAMPLE_TITLES[language].announcement));
-await device.launchApp('/settings/notifications');
-await captureScreen('learn-topics', device.getText(t('learn.announcements.topicsTitle')));
+  await device.launchApp('/settings/notifications');
+  await captureScreen('learn-topics', device.getText(t('learn.announcements.topicsTitle')));
 });
 
 test('learn: reviewed article', async ({ device, captureScreen }) => {
-const review = { reviewer: 'Dr Exemple', date: '2027-03-02' };
-await device.page.route(CONTENT_URL, async (route) => {
-const response = await route.fetch();
-const page = await response.json();
-const items = page.items.map((item) => ({ ...item, review }));
-await route.fulfill({ response, json: { ...page, items } });
-});
-await openSeededLearnTab(device);
-await device.launchApp('/article/reusable-cloths');
-await captureScreen('learn-article-reviewed', device.getText(review.reviewer));
+  const review = { reviewer: 'Dr Exemple', date: '2027-03-02' };
+  await device.page.route(CONTENT_URL, async (route) => {
+    const response = await route.fetch();
+    const page = await response.json();
+    const items = page.items.map((item) => ({ ...item, review }));
+    await route.fulfill({ response, json: { ...page, items } });
+  });
+  await openSeededLearnTab(device);
+  await device.launchApp('/article/reusable-cloths');
+  await captureScreen('learn-article-reviewed', device.getText(review.reviewer));
 });
 
 test('learn: episodes', async ({ device, captureScreen }) => {

@@ -43,14 +43,12 @@ async function startProductionServer() {
 
 async function signIn({ client, smtp }) {
   await client.post('/auth/request-code').send(CODE_REQUEST);
-  const { body } = await client
-    .post('/auth/verify')
-    .send({
-      ...CODE_REQUEST,
-      ageBand: '20-24',
-      consentVersion: 1,
-      code: findLastCode(smtp.messages),
-    });
+  const { body } = await client.post('/auth/verify').send({
+    ...CODE_REQUEST,
+    ageBand: '20-24',
+    consentVersion: 1,
+    code: findLastCode(smtp.messages),
+  });
   client.auth(body.token, { type: 'bearer' });
 }
 

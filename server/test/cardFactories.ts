@@ -19,7 +19,12 @@ export function createCardFactories(server: TestServer) {
     updatedAt = server.clock.now().toISOString(),
   ) {
     const data = { cardCode: CARD_CODE, nfcWrittenAt: null, ...fields };
-    const mutation = buildMutation({ type: 'healthCard', id: SINGLETON_RECORD_ID, data, updatedAt });
+    const mutation = buildMutation({
+      type: 'healthCard',
+      id: SINGLETON_RECORD_ID,
+      data,
+      updatedAt,
+    });
     return (await uploadMutations(member, mutation)).results[0];
   }
 

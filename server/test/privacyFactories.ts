@@ -61,15 +61,13 @@ export async function createUsersWithAllData(server: ReturnType<typeof setUpTest
     await db.select().from(sessions).where(eq(sessions.userId, member.id)),
   );
   const roomRow = { id: randomUUID(), bookingId: booking.id };
-  await db
-    .insert(roomMessages)
-    .values({
-      ...roomRow,
-      sequence: 1,
-      senderId: member.id,
-      body: MESSAGE_BODY,
-      sentAt: clock.now(),
-    });
+  await db.insert(roomMessages).values({
+    ...roomRow,
+    sequence: 1,
+    senderId: member.id,
+    body: MESSAGE_BODY,
+    sentAt: clock.now(),
+  });
   await db
     .insert(roomConnections)
     .values({ ...roomRow, sessionId: session.id, role: 'member', expiresAt: clock.now() });

@@ -112,16 +112,16 @@ describe('an episode', () => {
   });
 
   it('pauses when the PIN lock appears', async () => {
-const app = await playEpisode();
-await act(() => app.runtime.lock.storePin('2580'));
-const pauseSpy = jest.spyOn(app.services.audio, 'pause');
+    const app = await playEpisode();
+    await act(() => app.runtime.lock.storePin('2580'));
+    const pauseSpy = jest.spyOn(app.services.audio, 'pause');
 
-await act(async () => app.runtime.lock.lockApp());
+    await act(async () => app.runtime.lock.lockApp());
 
-expect(pauseSpy).toHaveBeenCalled();
-});
+    expect(pauseSpy).toHaveBeenCalled();
+  });
 
-it('stops on sign-out', async () => {
+  it('stops on sign-out', async () => {
     const app = await playEpisode();
 
     await act(() => app.runtime.session.signOut());

@@ -25,7 +25,7 @@ export function ReadSection({ header }: { header?: ReactNode }): ReactElement {
       header={
         <>
           {header}
-{featuredArticle && <FeaturedCard article={featuredArticle} />}
+          {featuredArticle && <FeaturedCard article={featuredArticle} />}
           <AnnouncementsLink />
         </>
       }

@@ -22,7 +22,8 @@ export const learn: typeof fr.learn = {
   refresh: 'Refresh',
   browseArticles: 'See the articles',
   library: {
-    firstConnection: 'You need a network the first time. After that, you can read the articles offline.',
+    firstConnection:
+      'You need a network the first time. After that, you can read the articles offline.',
     incomplete: 'Not everything has arrived yet. The rest will come with the network.',
     unsaved: 'The phone is full. Free some space to read offline.',
   },

@@ -51,7 +51,10 @@ it.each([null, EARLIER])(
 
     const result = await uploadCard(member, { cardCode: OTHER_CARD_CODE, nfcWrittenAt }, LATER);
 
-    expect(result).toMatchObject({ status: 'superseded', current: { data: { cardCode: CARD_CODE } } });
+    expect(result).toMatchObject({
+      status: 'superseded',
+      current: { data: { cardCode: CARD_CODE } },
+    });
   },
 );
 

@@ -49,13 +49,10 @@ export const contentQuerySchema = z.object({
 export const contentPageSchema = z
   .object({
     items: z.array(contentItemSchema),
-    publishedIds: z
-      .array(z.string())
-      .optional()
-      .meta({
-        description:
-          'On the last page of a change, every id of this country and language. The app removes the others',
-      }),
+    publishedIds: z.array(z.string()).optional().meta({
+      description:
+        'On the last page of a change, every id of this country and language. The app removes the others',
+    }),
     cursor: z.number().meta({
       description:
         'On the last page, the content revision. Lower than the requested cursor after the server was restored from a backup',

@@ -24,10 +24,21 @@ export default function LearnScreen(): ReactElement {
   const params = useLocalSearchParams();
   const section = SECTIONS.find((candidate) => candidate === params.section) ?? 'read';
   const { width, fontScale } = useWindowDimensions();
-const isNarrow = width < MIN_FULL_HEADER_WIDTH * Math.max(1, fontScale);
-const search = { icon: 'search', label: t('learn.search.title'), onPress: () => router.navigate('/search') } as const;
+  const isNarrow = width < MIN_FULL_HEADER_WIDTH * Math.max(1, fontScale);
+  const search = {
+    icon: 'search',
+    label: t('learn.search.title'),
+    onPress: () => router.navigate('/search'),
+  } as const;
   return (
-    <ScreenFrame header={<MemberTabHeader title={t('common.tabs.learn')} action={!isNarrow && <IconButton {...search} />} />}>
+    <ScreenFrame
+      header={
+        <MemberTabHeader
+          title={t('common.tabs.learn')}
+          action={!isNarrow && <IconButton {...search} />}
+        />
+      }
+    >
       <View style={styles.sections}>
         <SegmentedControl
           choices={SECTIONS.map((value) => ({ value, label: t(`learn.sections.${value}`) }))}
@@ -35,7 +46,9 @@ const search = { icon: 'search', label: t('learn.search.title'), onPress: () => 
           onChange={(value) => router.setParams({ section: value, topic: 'all' })}
         />
       </View>
-      {section === 'read' && <ReadSection header={isNarrow && <Button variant="outlined" {...search} />} />}
+      {section === 'read' && (
+        <ReadSection header={isNarrow && <Button variant="outlined" {...search} />} />
+      )}
       {section === 'listen' && <ListenSection />}
       {(section === 'radio' || section === 'tv') && <StationSection key={section} kind={section} />}
     </ScreenFrame>

@@ -130,7 +130,9 @@ it('reads only the valid text records', async () => {
   const uriRecord = { tnf: 1, type: [0x55], payload: [4, 0x61] };
   const invalidTextRecord = { tnf: 1, type: [0x54], payload: [0, 0xff] };
   const textRecord = { tnf: 1, type: [0x54], payload: TEXT_PAYLOAD };
-  mockNativeCall('getNdefMessage', null, { ndefMessage: [uriRecord, invalidTextRecord, textRecord] });
+  mockNativeCall('getNdefMessage', null, {
+    ndefMessage: [uriRecord, invalidTextRecord, textRecord],
+  });
 
   expect(await readTexts()).toEqual({ status: 'success', texts: [CODE] });
 });
