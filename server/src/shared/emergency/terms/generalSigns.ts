@@ -68,8 +68,8 @@ export const BREATHING_DIFFICULTY = matchAny(
     3,
   ),
   matchTerms(`
-    etouff*, suffoc*, suffoq*, essouffl*, halet*, asphyx*, manque d air, cherche* l|de air|l,
-    cherche* lair, air .. manque|passe|rentre, levres|langue .. bleu*|violet*,
+    etouff*, suffoc*, suffoq*, essouffl*, halet*, asphyx*, manque d air, cherche* .. l air,
+    air .. manque|passe|rentre, levres|langue .. bleu*|violet*,
     gorge .. gonfl*|serre*, breathless*, gasp*, chok*, wheez*, panting, not .. enough|get air,
     lips|tongue .. blue|purple, throat .. swollen|closing
   `),

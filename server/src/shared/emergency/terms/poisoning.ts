@@ -30,7 +30,7 @@ const SWALLOWED = matchTerms(`
 
 export const TOXIC_SUBSTANCE = matchOutside(
   matchTerms(`
-    pour tuer, qui tue, produit*|cachet* qu|quon .. met|pulverise, for killing, to kill, that kills,
+    pour tuer, qui tue, produit*|cachet* qu .. met|pulverise, for killing, to kill, that kills,
     javel, petrole, essence, gasoil, acide, soude, potasse, raticide, insecticide*, pesticide*,
     herbicide*, desherbant, engrais, detergent*, lessive, omo, mort aux rats,
     produit*|medicament*|poudre .. rat|rats|souris|cafard*|moustique*|chimique*|menager*|toxique*|coton|champ*|nettoy*,

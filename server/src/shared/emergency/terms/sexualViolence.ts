@@ -10,11 +10,11 @@ import {
 import { INFORMATION_REQUEST } from './routine.ts';
 
 const NAMED_ASSAULT = matchTerms(`
-  ce qu il|ils voulai* de|avec moi, fait ce qu il|ils voulai*, fait ce quil|quils voulai*, salie,
+  ce qu il|ils voulai* de|avec moi, fait ce qu il|ils voulai*, salie,
   deshonoree, vole ma virginite, pas consentante, m|ma .. fait du mal en bas, coucher .. notes|note,
   viol, viole|violee|violees|violes|violer|violait|violeur*|vyole, me|la|nous violent, incest*,
   attouchement*, pedophil*, abus*|agress*|violence*|harcel* .. sexuel*,
-  abus* de|d moi|elle|ma|mon|nous|lui, abus* delle, ete|m|ma .. abuse|abusee,
+  abus* de|d moi|elle|ma|mon|nous|lui, ete|m|ma .. abuse|abusee,
   profit*|use de|d moi|elle, pris|prise|prend de|par force, m|ma|l .. forcee,
   m a|ont force|forcer ., ma force|forcer ., jete* sur moi, a tour de role, took turns,
   he .. not stop when|after|even, tripot*, pelot*, rape|raped|rapes|raping|rapist*|rapped, molest*,
@@ -45,7 +45,7 @@ export const SEXUAL_ACT = matchTerms(`
 
 export const COERCION = matchTerms(`
   m|ma .. emmenee dans,
-  me|m|ma|mont|la|l|lont|ete|nous .. force|forcee|forcer|forcent|forcait|oblige|obligee|obliger|obligent|contraint*,
+  me|m|ma|la|l|ete|nous .. force|forcee|forcer|forcent|forcait|oblige|obligee|obliger|obligent|contraint*,
   de|par force, force|oblige ma|mon, rapport* force*, contre .. gre|volonte,
   sans mon|son consentement|accord, sans ma permission, sans consentement, non consenti*,
   sans que je .. veuille|accord|accepte, etais pas d accord, dit|disais|dis non|stop,
