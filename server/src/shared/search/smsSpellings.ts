@@ -34,7 +34,7 @@ export const SMS_SPELLINGS: Record<string, string> = {
   'je saigne': 'jsaigne jsegne',
   'je sens': 'jsens jsen',
   'je suis': 'jsui jsuis chui chuis shui jss jesuis',
-  'je vais': 'jvai jvais',
+  'je vais': 'jv jvai jvais',
   'je veux': 'jve jveu jveux',
   'je vois': 'jvoi jvois',
   'je me': 'jme',

@@ -137,7 +137,7 @@ const IGNORED_REFUSAL = matchNear(
     il|ils .. continu*, quand meme, il|ils .. pas .. ecoute*|arrete*, he|they .. continued,
     he|they kept|carried going|on, anyway, he|they .. not listen|stop|care, he did|would not .
   `),
-  8,
+  14,
 );
 
 const SIGN_OF_ASSAULT = matchAny(
