@@ -59,7 +59,7 @@ describe('on a phone that has a guest', () => {
 
     await tapControl('J’ai compris et j’accepte');
 
-    await screen.findByText(/^Ce téléphone a déjà son espace sans compte/);
+    await screen.findByText(/^Ce téléphone a déjà un espace sans compte/);
     expect(screen.queryAllByText('Continuer sans compte')).toHaveLength(0);
   });
 });

@@ -113,7 +113,7 @@ describe('Sign-in', () => {
 
     await verifyEmail();
 
-    expect(await screen.findByText('Ce compte existe depuis le 3 novembre 2026')).toBeOnTheScreen();
+    expect(await screen.findByText('Ce compte date du 3 novembre 2026')).toBeOnTheScreen();
   });
 
   it('offers a new code only after the countdown', async () => {

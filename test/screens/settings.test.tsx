@@ -239,6 +239,16 @@ describe('signed-in devices', () => {
     expect(listRequests(app, '/me/sessions/2')).toHaveLength(1);
   });
 
+  it('links to the PIN settings when the account has no PIN', async () => {
+    const app = await renderMemberApp('/settings', { pin: null });
+    app.server.setHandler('get', '/me/sessions', () => ({ sessions: [] }));
+    await tapControl('Appareils connectés');
+
+    await tapControl('Choisir mon code');
+
+    expect(await screen.findByText('Karité se verrouille')).toBeOnTheScreen();
+  });
+
   it('says when the phone is offline', async () => {
     const app = await renderMemberApp('/settings');
     await app.setSwitch('network', 'offline');

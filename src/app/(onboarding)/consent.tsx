@@ -7,11 +7,12 @@ import { BackHeader } from '@/components/Header';
 import { IconCircle } from '@/components/Icon';
 import { Bell } from '@/components/illustrations/Bell';
 import { Padlock } from '@/components/illustrations/Padlock';
-import { PhoneMessage } from '@/components/illustrations/PhoneMessage';
+import { Broom } from '@/components/illustrations/privacy/Broom';
 import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { WelcomeFooter } from '@/components/onboarding/WelcomeFooter';
 import { Screen } from '@/components/Screen';
+import { TOUCH_TARGET_SIZE } from '@/constants/theme';
 import { useAction } from '@/hooks/useAction';
 import { useRuntime } from '@/providers/RuntimeProvider';
 
@@ -21,7 +22,7 @@ const PRIVACY_NOTICE_VERSION = 1;
 const SUMMARY_POINTS = [
   { name: 'protected', Picture: Padlock },
   { name: 'discreet', Picture: Bell },
-  { name: 'yours', Picture: PhoneMessage },
+  { name: 'yours', Picture: Broom },
 ] as const;
 
 export default function ConsentScreen(): ReactElement {
@@ -51,7 +52,7 @@ export default function ConsentScreen(): ReactElement {
         {SUMMARY_POINTS.map(({ name, Picture }) => (
           <ListRow
             key={name}
-            leading={<Picture size={52} />}
+            leading={<Picture size={TOUCH_TARGET_SIZE} />}
             title={t(`onboarding.consent.${name}.title`)}
             subtitle={t(`onboarding.consent.${name}.text`)}
           />

@@ -65,7 +65,7 @@ export function FeaturedCard({ article }: { article: ContentItem }): ReactElemen
 
 const useStyles = createStylesHook((colors) => ({
   cover: { minHeight: 168, paddingRight: SPACING.md, flexDirection: 'row', gap: SPACING.xs },
-  texts: { flex: 1, gap: SPACING.xs, paddingBottom: TOUCH_TARGET_SIZE - SPACING.sm },
+  texts: { flex: 1, gap: SPACING.xs, paddingBottom: TOUCH_TARGET_SIZE - SPACING.xs },
   title: { fontSize: 25, lineHeight: 29 },
   speechButton: {
     position: 'absolute',

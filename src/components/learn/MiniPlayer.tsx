@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, useColorScheme, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { AppText } from '@/components/AppText';
@@ -9,16 +9,16 @@ import { IconButton } from '@/components/IconButton';
 import { Headphones } from '@/components/illustrations/learn/Headphones';
 import { Radio } from '@/components/illustrations/Radio';
 import { Touchable } from '@/components/Touchable';
-import { SPACING } from '@/constants/theme';
+import { SPACING, type ColorName } from '@/constants/theme';
 import { formatProgress } from '@/lib/learn/formatMedia';
 import { getItemRoute } from '@/lib/learn/getItemRoute';
 import { getItemKey, isEpisode, type MediaItem } from '@/lib/learn/library';
 import { useLearnStores } from '@/providers/LearnProvider';
-import { createStylesHook } from '@/providers/ThemeProvider';
+import { useColors } from '@/providers/ThemeProvider';
 
 import { PlayButton } from './PlayButton';
 
-function StatusLine({ item }: { item: MediaItem }): ReactElement {
+function StatusLine({ item, color }: { item: MediaItem; color: ColorName }): ReactElement {
   const { t } = useTranslation();
   const text = useStore(useLearnStores().player, ({ status, positions }) => {
     if (status !== 'playing') {
@@ -29,24 +29,27 @@ function StatusLine({ item }: { item: MediaItem }): ReactElement {
       : t('learn.player.status.live');
   });
   return (
-    <AppText variant="secondary" color="onAccent" numberOfLines={1}>
+    <AppText variant="secondary" color={color} numberOfLines={1}>
       {text}
     </AppText>
   );
 }
 
-/** Sits above the tab bar while an episode or a radio station is open. */
+/** Sits above the tab bar while an episode or a radio station is open. It is dark in both themes. */
 export function MiniPlayer(): ReactElement | null {
   const { t } = useTranslation();
   const router = useRouter();
-  const styles = useStyles();
+  const colors = useColors();
+  const isDarkTheme = useColorScheme() === 'dark';
+  const backgroundColor = isDarkTheme ? colors.primaryContainer : colors.textPrimary;
+  const contentColor = isDarkTheme ? 'textPrimary' : 'onAccent';
   const { player } = useLearnStores();
   const item = useStore(player, (state) => state.item);
   if (!item || item.kind === 'tv') {
     return null;
   }
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, { backgroundColor }]}>
       <Touchable
         aria-label={t('learn.player.open', { title: item.title })}
         onPress={() => router.navigate(getItemRoute(item))}
@@ -54,17 +57,17 @@ export function MiniPlayer(): ReactElement | null {
       >
         {item.kind === 'radio' ? <Radio size={40} /> : <Headphones size={40} />}
         <View style={styles.texts}>
-          <AppText variant="label" color="onAccent" numberOfLines={1}>
+          <AppText variant="label" color={contentColor} numberOfLines={1}>
             {item.title}
           </AppText>
-          <StatusLine item={item} />
+          <StatusLine item={item} color={contentColor} />
         </View>
       </Touchable>
-      <PlayButton item={item} isPlain />
+      <PlayButton item={item} isPlain iconColor={contentColor} />
       <IconButton
         icon="x"
         variant="plain"
-        color="onAccent"
+        color={contentColor}
         label={t('learn.player.close')}
         onPress={player.stopPlayback}
       />
@@ -72,13 +75,12 @@ export function MiniPlayer(): ReactElement | null {
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   bar: {
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.xs,
     flexDirection: 'row',
     alignItems: 'center',
-    backgroundColor: colors.textPrimary,
   },
   summary: {
     flex: 1,
@@ -88,4 +90,4 @@ const useStyles = createStylesHook((colors) => ({
     gap: SPACING.md,
   },
   texts: { flex: 1 },
-}));
+});

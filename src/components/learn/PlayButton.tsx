@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
-import { RADIUS, TOUCH_TARGET_SIZE } from '@/constants/theme';
+import { RADIUS, TOUCH_TARGET_SIZE, type ColorName } from '@/constants/theme';
 import { usePlayback } from '@/hooks/learn/usePlayback';
 import type { MediaItem } from '@/lib/learn/library';
 import { useColors } from '@/providers/ThemeProvider';
@@ -18,12 +18,14 @@ interface PlayButtonProps {
   size?: number;
   /** Leaves out the filled disc, for the mini player. */
   isPlain?: boolean;
+  iconColor?: ColorName;
 }
 
 export function PlayButton({
   item,
   size = TOUCH_TARGET_SIZE,
   isPlain,
+  iconColor = 'onAccent',
 }: PlayButtonProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
@@ -40,9 +42,9 @@ export function PlayButton({
       ]}
     >
       {status === 'buffering' ? (
-        <ActivityIndicator color={colors.onAccent} aria-hidden />
+        <ActivityIndicator color={colors[iconColor]} aria-hidden />
       ) : (
-        <Icon name={isActive ? 'pause' : 'play'} size={size * ICON_SIZE_RATIO} color="onAccent" />
+        <Icon name={isActive ? 'pause' : 'play'} size={size * ICON_SIZE_RATIO} color={iconColor} />
       )}
     </Touchable>
   );

@@ -44,6 +44,21 @@ export function GuestRecordsQuestion({
   return (
     <Screen
       header={<StepHeader title={t('onboarding.signIn.header')} onBack={onBack} />}
+      footer={
+        <>
+          <Button
+            label={t('onboarding.guestRecords.adopt')}
+            isDisabled={answer.isPending}
+            onPress={() => (needsPin ? setIsEnteringPin(true) : answer.run(true))}
+          />
+          <Button
+            variant="outlined"
+            label={t('onboarding.guestRecords.decline')}
+            isDisabled={answer.isPending}
+            onPress={() => answer.run(false)}
+          />
+        </>
+      }
       isCentered
     >
       {notice}
@@ -51,19 +66,7 @@ export function GuestRecordsQuestion({
         illustration={SharedPhone}
         title={t('onboarding.guestRecords.title')}
         message={t('onboarding.guestRecords.message')}
-      >
-        <Button
-          label={t('onboarding.guestRecords.adopt')}
-          isDisabled={answer.isPending}
-          onPress={() => (needsPin ? setIsEnteringPin(true) : answer.run(true))}
-        />
-        <Button
-          variant="outlined"
-          label={t('onboarding.guestRecords.decline')}
-          isDisabled={answer.isPending}
-          onPress={() => answer.run(false)}
-        />
-      </StatusView>
+      />
     </Screen>
   );
 }

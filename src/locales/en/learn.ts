@@ -23,8 +23,8 @@ export const learn: typeof fr.learn = {
   browseArticles: 'See the articles',
   library: {
     firstConnection:
-      'You need a network the first time. After that, you can read the articles offline.',
-    incomplete: 'Not everything has arrived yet. The rest will come with the network.',
+      'You need a connection the first time. After that, you can read the articles offline.',
+    incomplete: 'Not everything has arrived yet. The rest will load when the connection is back.',
     unsaved: 'The phone is full. Free some space to read offline.',
   },
   empty: {
@@ -35,11 +35,11 @@ export const learn: typeof fr.learn = {
     },
     radio: {
       title: 'No radio here yet',
-      message: 'No station is offered in your country for now.',
+      message: 'No station is available in your country right now.',
     },
     tv: {
       title: 'No channel here yet',
-      message: 'No channel is offered in your country for now.',
+      message: 'No channel is available in your country right now.',
     },
     item: {
       title: 'This content is not available',
@@ -61,7 +61,7 @@ export const learn: typeof fr.learn = {
     title: 'Search',
     label: 'A word or a question',
     placeholder: 'For example: painful periods',
-    hint: 'Your search is neither sent nor kept.',
+    hint: 'Your search is never sent or saved.',
     topics: 'Or choose a topic',
     resultCount_one: '{{count}} result',
     resultCount_other: '{{count}} results',
@@ -88,8 +88,8 @@ export const learn: typeof fr.learn = {
       offline: 'You are offline',
     },
     problems: {
-      error: 'Playback stopped. Check the network, then try again.',
-      offline: 'You are offline. Only downloaded episodes play without a network.',
+      error: 'Playback stopped. Check your connection, then try again.',
+      offline: 'You are offline. Only downloaded episodes play without a connection.',
     },
   },
   download: {
@@ -99,17 +99,17 @@ export const learn: typeof fr.learn = {
     cancel: 'Cancel the download',
     done: 'Downloaded · {{size}}',
     delete: 'Delete the download',
-    hint: 'Download once, then listen offline without spending your data.',
-    interrupted: 'The download did not finish. Check the network.',
+    hint: 'Download once, then listen offline without using your mobile data.',
+    interrupted: 'The download did not finish. Check your connection.',
     storageFull: 'There is not enough space on the phone. Free some, then try again.',
     confirmDeletion: {
       title: 'Delete this download?',
-      message: 'This frees {{size}}. You will need a network to hear this episode again.',
+      message: 'This frees {{size}}. You will need a connection to hear this episode again.',
     },
   },
   station: {
     stop: 'Stop',
-    error: 'The live stream is not answering. Try again in a moment.',
+    error: 'The live stream is not responding. Try again in a moment.',
     radio: { play: 'Listen live', dataHint: 'Radio uses your mobile data.' },
     tv: { play: 'Watch live', dataHint: 'Video uses a lot of data. Wi-Fi is better.' },
   },

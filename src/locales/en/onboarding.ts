@@ -11,7 +11,7 @@ export const onboarding: typeof fr.onboarding = {
   age: {
     header: 'Your age',
     title: 'Advice that fits you',
-    message: 'We ask for neither your name nor your date of birth.',
+    message: 'We do not ask for your name or your date of birth.',
     question: 'How old are you?',
     required: 'Choose your age to continue.',
     under15: 'Welcome! If you can, talk to an adult you trust as well.',
@@ -38,15 +38,15 @@ export const onboarding: typeof fr.onboarding = {
     },
     server: {
       title: 'With an account',
-      text: 'Our server keeps your number or e-mail, country, language, age group, tracking, appointments and messages. This lets you find them on another phone. The technical team that runs the server can access them. There is no advertising, and no data is sold.',
+      text: 'Our server keeps your number or email, country, language, age group, tracking, appointments and messages. This lets you find them on another phone. The technical team that runs the server can access them. There is no advertising, and no data is sold.',
     },
     professionals: {
       title: 'What health workers see',
-      text: 'For an appointment: your nickname, age group, country, language, the topic and what you tell them. Never your number or e-mail. They see your card’s summary only if you share it.',
+      text: 'For an appointment: your nickname, age group, country, language, the topic and what you tell them. Never your number or email. They see your card’s summary only if you share it.',
     },
     assistant: {
       title: 'The assistant',
-      text: 'It receives your questions, country, language and age group. Your nickname, phone numbers and e-mail addresses are removed first.',
+      text: 'It receives your questions, country, language and age group. Your nickname, phone numbers and email addresses are removed first.',
     },
     notifications: {
       title: 'Reminders and SMS',
@@ -54,10 +54,10 @@ export const onboarding: typeof fr.onboarding = {
     },
     rights: {
       title: 'Your rights',
-      text: 'In “Me”, you can correct your profile, get a copy of your data or delete everything, which withdraws your consent. It is erased from the phone at once, and from the server within 30 days.',
+      text: 'In “Me”, you can correct your profile, get a copy of your data or delete everything, which withdraws your consent. Your data is then erased from the phone at once, and from the server within 30 days.',
     },
     authority:
-      'In your country, law {{law}} protects your data. You can complain to the {{authority}} authority.',
+      'In your country, law {{law}} protects your data. You can complain to the data protection authority ({{authority}}).',
   },
   signIn: {
     header: 'Sign in',
@@ -69,14 +69,14 @@ export const onboarding: typeof fr.onboarding = {
     phone: {
       tab: 'Phone',
       label: 'Phone number',
-      hint: 'Example: {{examplePhoneNumber}}, with or without {{callingCode}}',
+      hint: 'Example: {{examplePhoneNumber}}, with\u00a0or\u00a0without\u00a0{{callingCode}}',
     },
-    email: { tab: 'E-mail', label: 'E-mail address', hint: 'The message does not mention health.' },
+    email: { tab: 'Email', label: 'Email address', hint: 'The message does not mention health.' },
     requestCode: 'Get my code',
     guest: 'Continue without an account',
     guestHint: 'Your tracking stays on this phone.',
     guestExists:
-      'This phone already has its space without an account. Adding another takes a number or an e-mail.',
+      'This phone already has a space without an account. To add another, you need a phone number or an email address.',
   },
   code: {
     header: 'Your code',
@@ -90,7 +90,7 @@ export const onboarding: typeof fr.onboarding = {
   },
   existingAccount: {
     title: 'This account dates from {{date}}',
-    text: 'If it is a relative’s, they will see what you note. In that case, go back and use another number or e-mail.',
+    text: 'If it belongs to someone you know, they will see what you record. In that case, go back and use another number or email.',
   },
   accountPin: {
     message: 'A 4-digit PIN protects this account. It is not the code from the message.',
@@ -102,8 +102,8 @@ export const onboarding: typeof fr.onboarding = {
     message: 'Forgot the PIN, or did the number belong to someone else? You can start afresh.',
     facts: {
       loss: {
-        title: 'All of it is lost in 30 days',
-        text: 'The account and what it holds will be deleted. You can then create a new one.',
+        title: 'Everything is deleted in 30 days',
+        text: 'The account and its data will be gone for good. You can then create a new one.',
       },
       cancellation: {
         title: 'The right PIN cancels this',
@@ -111,7 +111,7 @@ export const onboarding: typeof fr.onboarding = {
       },
       meanwhile: {
         title: 'In the meantime',
-        text: 'Continue without an account, or with another number or e-mail.',
+        text: 'Continue without an account, or with another number or email.',
       },
     },
     confirm: 'Delete in 30 days',
@@ -131,10 +131,10 @@ export const onboarding: typeof fr.onboarding = {
   guestRecords: {
     title: 'Is this space yours?',
     message:
-      'Karité was used without an account on this phone. If you do not add that space to your account, it stays here, apart.',
+      'This phone already has a space without an account. If it is yours, add it to your account. If not, it stays separate.',
     pinMessage: 'The one you chose when you had no account.',
     adopt: 'Yes, add it to my account',
-    decline: 'No, keep it apart',
+    decline: 'No, keep it separate',
   },
 };
 
@@ -143,10 +143,10 @@ export const onboardingErrors: typeof fr.onboardingErrors = {
   phone_invalid: 'Check the number: we need every digit of your mobile number.',
   phone_needs_ten_digits: 'Ivorian numbers now have 10 digits. Add 01, 05 or 07 at the start.',
   phone_country_unsupported:
-    'SMS goes only to Benin, Burkina Faso, Côte d’Ivoire and Togo. Use an e-mail address.',
+    'SMS goes only to Benin, Burkina Faso, Côte d’Ivoire and Togo. Use an email address.',
   code_incorrect: 'That is not the right code. Check your latest message.',
   code_expired: 'This code no longer works. Ask for a new one.',
-  sms_unavailable: 'Codes cannot be sent by SMS. Use an e-mail address.',
+  sms_unavailable: 'Codes cannot be sent by SMS. Use an email address.',
   account_not_found: 'No account found. Answer these questions to create yours.',
   delivery_failed: 'The code could not be sent. Try again in a moment.',
 };

@@ -21,19 +21,19 @@ export const privacy: typeof fr.privacy = {
   },
   offer: {
     title: 'Do you share this phone?',
-    message: 'A 4-digit PIN keeps your data just for you.',
+    message: 'A 4-digit PIN keeps your data private.',
     facts: {
       lock: {
         title: 'Karité locks itself',
-        text: 'It asks for the PIN when it starts, and after 5 minutes away from the app.',
+        text: 'You enter the PIN when the app starts, and after 5 minutes away.',
       },
       sim: {
         title: 'The SIM card is not enough',
-        text: 'Opening your account anywhere else takes the PIN too.',
+        text: 'The PIN is also needed to open your account anywhere else.',
       },
       memory: {
         title: 'Remember it well',
-        text: 'Nobody can look it up. Without it, your data stays locked.',
+        text: 'Nobody can recover it. Without it, your data stays locked.',
       },
     },
     accept: 'Choose my PIN',
@@ -48,24 +48,24 @@ export const privacy: typeof fr.privacy = {
   forgotten: {
     action: 'Forgot your PIN?',
     header: 'Forgotten PIN',
-    title: 'Nobody can look it up',
+    title: 'Nobody can recover it',
     lossTitle: 'What you lose',
     retry: 'Try again',
     confirm: 'Yes, continue',
     guest: {
       message:
-        'That is what protects this space. Without the PIN, it can only be erased and started afresh.',
-      loss: 'Everything noted in this space. There is no copy of it.',
+        'That is what protects this space. Without the PIN, you can only erase it and start again.',
+      loss: 'Everything recorded in this space. There is no copy of it.',
       action: 'Erase all and start again',
       warning:
         'This whole space will be lost for good. If it is not yours, choose “Someone else” instead.',
     },
     member: {
       message: 'To start afresh, sign in again, then choose “I do not have this PIN”.',
-      loss: 'The account and all that it holds are deleted 30 days later. Until then, the right PIN brings everything back.',
+      loss: 'The account and all its data are deleted 30 days later. Until then, the right PIN brings everything back.',
       action: 'End the session',
       warning:
-        'Nothing is erased yet. Coming back takes a connection, a code by SMS or e-mail, and the PIN.',
+        'Nothing is erased yet. To come back, you will need a connection, a code by SMS or email, and the PIN.',
     },
     pro: {
       message: 'Ask the Karité team to remove your PIN, then sign in again.',
@@ -92,10 +92,9 @@ export const privacy: typeof fr.privacy = {
 
 export const privacyErrors: typeof fr.privacyErrors = {
   account_deleted: 'This account has been deleted.',
-  identifier_taken: 'Another account already uses this number or e-mail.',
+  identifier_taken: 'Another account already uses this number or email.',
   pin_incorrect: 'That is not the right PIN.',
   pin_required: 'Your account has a PIN. Confirm it in “Me”, then “PIN”.',
-  pin_reset_needs_operator:
-    'This account cannot be started again. Ask the Karité team to remove the PIN.',
+  pin_reset_needs_operator: 'This account cannot be reset. Ask the Karité team to remove the PIN.',
   pin_throttled: 'Too many PIN tries. Try again in {{minutes}} min.',
 };

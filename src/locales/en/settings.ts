@@ -33,7 +33,7 @@ export const settings: typeof fr.settings = {
     contraceptionHint: 'Set my reminder',
   },
   identifier: {
-    title: 'Number or e-mail',
+    title: 'Number or email',
     message: 'Enter the new one. The old one will no longer open your account.',
     changed: 'Changed. Use it to sign in from now on.',
   },
@@ -54,11 +54,12 @@ export const settings: typeof fr.settings = {
     },
     enableBiometrics: {
       header: 'Fingerprint or face',
-      message: 'After that, any finger or face that this phone knows will unlock Karité.',
+      message: 'After that, any fingerprint or face saved on this phone will unlock Karité.',
     },
     biometrics: {
       title: 'Fingerprint or face',
-      warning: 'Take care: a relative enrolled on this phone can then unlock Karité too.',
+      warning:
+        'Careful: anyone whose fingerprint or face is saved on this phone can unlock Karité too.',
     },
     serverPin: {
       title: 'Enter the last PIN you chose',
@@ -75,7 +76,7 @@ export const settings: typeof fr.settings = {
     lastUsed: 'Used {{day}}',
     revoke: 'Sign it out',
     confirmTitle: 'Sign out “{{name}}”?',
-    confirmMessage: 'Your account will close there as soon as that device has a connection.',
+    confirmMessage: 'That device will be signed out as soon as it has a connection.',
     confirm: 'Yes, sign it out',
   },
   export: {
@@ -88,7 +89,7 @@ export const settings: typeof fr.settings = {
     facts: {
       device: {
         title: 'From this phone',
-        text: 'Your profile, your settings and everything you have noted.',
+        text: 'Your profile, your settings and everything you have recorded.',
       },
       server: {
         title: 'From your account',
@@ -128,11 +129,11 @@ export const settings: typeof fr.settings = {
       },
       server: {
         title: 'Our server, within 30 days',
-        text: 'Everything there is erased. Your number or e-mail is free again.',
+        text: 'Everything there is erased. Your number or email is free again.',
       },
     },
     offline:
-      'You are offline. Your data will be erased here at once, and the request will go when there is a connection.',
+      'You are offline. Your data will be erased here at once, and the request will be sent when you are back online.',
     exportFirst: 'Keep a copy first',
     confirmMessage: 'You cannot undo this.',
     confirm: 'Yes, delete everything',
@@ -143,7 +144,7 @@ export const settings: typeof fr.settings = {
     message:
       'Your data will be erased from this phone. What is backed up in your account stays there.',
     confirm: 'Yes, sign out',
-    noPin: 'Without a PIN, anyone who gets your SMS or e-mail can open your account.',
+    noPin: 'Without a PIN, anyone who gets your SMS or email can open your account.',
     unsynced_one: '{{count}} change is not backed up online yet. It will be lost.',
     unsynced_other: '{{count}} changes are not backed up online yet. They will be lost.',
   },

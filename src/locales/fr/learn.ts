@@ -22,7 +22,7 @@ export const learn = {
   library: {
     firstConnection:
       'Il faut du réseau la première fois. Ensuite, les articles se lisent sans réseau.',
-    incomplete: 'Tout n’est pas encore arrivé. Le reste viendra avec le réseau.',
+    incomplete: 'Tout n’est pas encore arrivé. La suite viendra au retour du réseau.',
     unsaved: 'Le téléphone est plein. Libérez de la place pour lire sans réseau.',
   },
   empty: {
@@ -100,9 +100,9 @@ export const learn = {
     cancel: 'Annuler le téléchargement',
     done: 'Téléchargé · {{size}}',
     delete: 'Supprimer le téléchargement',
-    hint: 'Téléchargez une fois, puis écoutez sans réseau et sans dépenser votre forfait.',
+    hint: 'Téléchargez une fois, puis écoutez sans réseau ni forfait.',
     interrupted: 'Le téléchargement n’a pas abouti. Vérifiez le réseau.',
-    storageFull: 'Pas assez de place sur le téléphone. Libérez de la place, puis réessayez.',
+    storageFull: 'Pas assez de place sur le téléphone. Libérez-en, puis réessayez.',
     confirmDeletion: {
       title: 'Supprimer ce téléchargement ?',
       message: 'Vous libérez {{size}}. Il faudra du réseau pour réécouter cette émission.',
@@ -114,7 +114,7 @@ export const learn = {
     radio: { play: 'Écouter le direct', dataHint: 'La radio utilise votre forfait internet.' },
     tv: {
       play: 'Regarder le direct',
-      dataHint: 'La vidéo vide vite un forfait. Préférez le Wi-Fi.',
+      dataHint: 'La vidéo épuise vite un forfait. Préférez le Wi-Fi.',
     },
   },
   announcements: {

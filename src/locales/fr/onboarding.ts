@@ -47,7 +47,7 @@ export const onboarding = {
     },
     assistant: {
       title: 'L’assistant',
-      text: 'Il reçoit vos questions, votre pays, votre langue et votre tranche d’âge. Votre surnom, les numéros de téléphone et les e-mails sont retirés avant.',
+      text: 'Il reçoit vos questions, votre pays, votre langue et votre tranche d’âge. Votre surnom, les numéros de téléphone et les e-mails sont d’abord retirés.',
     },
     notifications: {
       title: 'Rappels et SMS',
@@ -55,10 +55,10 @@ export const onboarding = {
     },
     rights: {
       title: 'Vos droits',
-      text: 'Dans « Moi », vous pouvez corriger votre profil, recevoir une copie de vos données ou tout supprimer, ce qui retire votre accord. Elles sont effacées du téléphone tout de suite, et du serveur sous 30 jours.',
+      text: 'Dans « Moi », vous pouvez corriger votre profil, recevoir une copie de vos données ou tout supprimer, ce qui retire votre accord. Vos données sont alors effacées du téléphone tout de suite, et du serveur sous 30 jours.',
     },
     authority:
-      'Dans votre pays, la loi {{law}} protège vos données. Vous pouvez vous plaindre auprès de l’autorité {{authority}}.',
+      'Dans votre pays, la loi {{law}} protège vos données. Vous pouvez vous plaindre auprès de l’autorité de contrôle ({{authority}}).',
   },
   signIn: {
     header: 'Connexion',
@@ -71,19 +71,19 @@ export const onboarding = {
     phone: {
       tab: 'Téléphone',
       label: 'Numéro de téléphone',
-      hint: 'Exemple : {{examplePhoneNumber}}, avec ou sans {{callingCode}}',
+      hint: 'Exemple : {{examplePhoneNumber}}, avec ou sans {{callingCode}}',
     },
     email: { tab: 'E-mail', label: 'Adresse e-mail', hint: 'Le message ne parle pas de santé.' },
     requestCode: 'Recevoir mon code',
     guest: 'Continuer sans compte',
     guestHint: 'Votre suivi reste sur ce téléphone.',
     guestExists:
-      'Ce téléphone a déjà son espace sans compte. Pour en ajouter un autre, il faut un numéro ou un e-mail.',
+      'Ce téléphone a déjà un espace sans compte. Pour en ajouter un autre, il faut un numéro ou un e-mail.',
   },
   code: {
     header: 'Votre code',
     title: 'Regardez vos messages',
-    message: 'Un code est en route vers {{identifier}}. Il est valable 10 minutes.',
+    message: 'Un code est en route vers {{identifier}}. Il est valable 10 minutes.',
     label: 'Code à 6 chiffres',
     submit: 'Valider',
     resend: 'Renvoyer le code',
@@ -91,8 +91,8 @@ export const onboarding = {
     resent: 'Un nouveau code est en route.',
   },
   existingAccount: {
-    title: 'Ce compte existe depuis le {{date}}',
-    text: 'S’il est à un proche, il verra ce que vous notez. Revenez alors en arrière et prenez un autre numéro ou un e-mail.',
+    title: 'Ce compte date du {{date}}',
+    text: 'S’il est à un proche, cette personne verra ce que vous notez. Revenez alors en arrière pour changer de numéro ou d’e-mail.',
   },
   accountPin: {
     message: 'Ce compte est protégé par un code à 4 chiffres. Ce n’est pas celui du message.',
@@ -101,7 +101,7 @@ export const onboarding = {
   reset: {
     header: 'Recommencer',
     title: 'Sans le code, ce compte reste fermé',
-    message: 'Code oublié, ou numéro qui était à quelqu’un d’autre ? Vous pouvez repartir de zéro.',
+    message: 'Code oublié ? Ce numéro était à quelqu’un d’autre ? Vous pouvez repartir de zéro.',
     facts: {
       loss: {
         title: 'Tout sera perdu dans 30 jours',
@@ -119,7 +119,7 @@ export const onboarding = {
     confirm: 'Supprimer dans 30 jours',
     scheduled: {
       title: 'Revenez après le {{date}}',
-      message: 'L’ancien compte sera supprimé ce jour-là, et vous pourrez créer le vôtre.',
+      message: 'Ce jour-là, l’ancien compte sera supprimé et vous pourrez créer le vôtre.',
     },
   },
   accounts: {
@@ -133,7 +133,7 @@ export const onboarding = {
   guestRecords: {
     title: 'Cet espace est-il le vôtre ?',
     message:
-      'Karité a été utilisée sans compte sur ce téléphone. Si vous n’ajoutez pas cet espace à votre compte, il reste ici, à part.',
+      'Ce téléphone a déjà un espace sans compte. S’il est à vous, ajoutez-le à votre compte. Sinon, il reste ici, à part.',
     pinMessage: 'Celui que vous avez choisi quand vous n’aviez pas de compte.',
     adopt: 'Oui, l’ajouter à mon compte',
     decline: 'Non, le laisser à part',

@@ -22,7 +22,7 @@ export const privacy = {
     message: 'Un code à 4 chiffres garde vos données rien que pour vous.',
     facts: {
       lock: {
-        title: 'Karité se ferme à clé',
+        title: 'Karité se verrouille',
         text: 'Le code est demandé à l’ouverture, et après 5 minutes hors de l’application.',
       },
       sim: {
@@ -60,7 +60,7 @@ export const privacy = {
     },
     member: {
       message: 'Pour repartir de zéro, reconnectez-vous, puis choisissez « Je n’ai pas ce code ».',
-      loss: 'Le compte et tout son contenu seront supprimés 30 jours après. D’ici là, le bon code vous rend tout.',
+      loss: 'Le compte et tout son contenu seront supprimés 30 jours plus tard. D’ici là, le bon code permet de tout retrouver.',
       action: 'Fermer la session',
       warning:
         'Rien n’est encore effacé. Pour revenir, il faudra du réseau, un code par SMS ou e-mail, et le code secret.',

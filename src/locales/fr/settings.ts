@@ -1,6 +1,6 @@
 export const settings = {
   title: 'Réglages',
-  sections: { privacy: 'Ma discrétion', preferences: 'Mes préférences', data: 'Mes données' },
+  sections: { privacy: 'Ma vie privée', preferences: 'Mes préférences', data: 'Mes données' },
   language: 'Langue',
   notice: 'Qui voit mes données ?',
   version: 'Karité, version {{appVersion}}',
@@ -59,7 +59,7 @@ export const settings = {
       warning: 'Attention : un proche enregistré sur ce téléphone pourra aussi ouvrir Karité.',
     },
     serverPin: {
-      title: 'Entrez votre dernier code choisi',
+      title: 'Entrez le dernier code choisi',
       message: 'Le réseau a coupé ce jour-là, mais votre compte l’a bien reçu.',
     },
   },
@@ -76,7 +76,7 @@ export const settings = {
     lastUsed: 'Utilisé {{day}}',
     revoke: 'Déconnecter',
     confirmTitle: 'Déconnecter « {{name}} » ?',
-    confirmMessage: 'Votre compte s’y fermera dès que cet appareil aura du réseau.',
+    confirmMessage: 'Cet appareil sera déconnecté dès qu’il aura du réseau.',
     confirm: 'Oui, le déconnecter',
   },
   export: {
@@ -134,7 +134,7 @@ export const settings = {
     },
     offline:
       'Vous êtes hors ligne. Vos données seront effacées ici tout de suite, et la demande partira avec le réseau.',
-    exportFirst: 'Garder une copie avant',
+    exportFirst: 'Garder une copie',
     confirmMessage: 'Vous ne pourrez pas revenir en arrière.',
     confirm: 'Oui, tout supprimer',
   },

@@ -1,8 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
+import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
 import { CardList } from '@/components/CardList';
 import { BackHeader } from '@/components/Header';
 import { Notice } from '@/components/Notice';
@@ -19,6 +21,7 @@ const QUERY_KEY = ['sessions'];
 
 export default function DevicesScreen(): ReactElement {
   const { t } = useTranslation();
+  const router = useRouter();
   const { api, queryClient } = useAccount();
   const { hasPin } = useLockState();
   const query = useQuery({
@@ -58,7 +61,16 @@ export default function DevicesScreen(): ReactElement {
         header={
           <>
             <AppText color="textSecondary">{t('settings.devices.message')}</AppText>
-            {!hasPin && <Notice icon="unlock" text={t('settings.signOut.noPin')} />}
+            {!hasPin && (
+              <Notice icon="unlock" text={t('settings.signOut.noPin')}>
+                <Button
+                  variant="outlined"
+                  label={t('privacy.offer.accept')}
+                  // A new PIN revokes the other sessions, so this list must not stay mounted.
+                  onPress={() => router.replace('/settings/pin')}
+                />
+              </Notice>
+            )}
           </>
         }
         data={query.data}
