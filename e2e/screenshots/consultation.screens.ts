@@ -151,7 +151,7 @@ test('consultation: chat and note', async ({ openDevice, backend, captureScreen 
   await proDevice.launchApp('/day');
   await captureScreen('pro-day-note-unshared', proDevice.getText(t('pro.day.noteUnshared')));
   await proDevice.launchApp(`/consultation/${booking.id}`);
-  await proDevice.tapControl(t('consultation.note.write'));
+  await proDevice.tapControl(t('consultation.note.resumeDraft'));
   await captureScreen('consultation-note-share', proDevice.getText(t('consultation.note.share')));
   await proDevice.setSwitch('network', 'offline');
   await proDevice.tapControl(t('consultation.note.share'));

@@ -83,7 +83,7 @@ describe('search', () => {
 
     await tapControl('Voir les soignants');
 
-    expect(await screen.findByText('Chercher écrit et vidéo')).toBeOnTheScreen();
+    expect(await screen.findByText('Élargir ma recherche')).toBeOnTheScreen();
   });
 });
 
@@ -91,7 +91,7 @@ describe('slot sheet', () => {
   it('warns before a booking that starts within 2 hours', async () => {
     await renderHeldSlot([buildSlot('2027-03-22T10:30:00Z')]);
 
-    expect(screen.getByText(/ne pourra plus être annulé/)).toBeOnTheScreen();
+    expect(screen.getByText(/vous ne pourrez plus annuler/)).toBeOnTheScreen();
   });
 
   it('says when the hold has expired', async () => {

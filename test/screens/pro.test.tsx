@@ -71,7 +71,7 @@ describe('requests', () => {
 
     await renderProApp('/requests', [buildBooking({ state: 'requested', member })]);
 
-    expect(await screen.findByText(/English/)).toBeOnTheScreen();
+    expect(await screen.findByText(/Anglais/)).toBeOnTheScreen();
   });
 
   it('removes an accepted request', async () => {

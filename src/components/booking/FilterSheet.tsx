@@ -10,7 +10,7 @@ import { CountryField } from '@/components/ProfileChoices';
 import { Sheet } from '@/components/Sheet';
 import type { BookingFilter } from '@/lib/booking/slots';
 
-const MODE_CHOICES = ['any', ...CONSULTATION_MODES] as const;
+const MODE_CHOICES = [...CONSULTATION_MODES, 'any'] as const;
 
 interface FilterSheetProps {
   filter: BookingFilter;

@@ -22,13 +22,15 @@ export function ProfessionalCard({ professional, onPress }: ProfessionalCardProp
   const { t } = useTranslation();
   const { displayName, specialty, languages, nextSlotStart } = professional;
   const time = useDateFormatter().formatRelativeDateTime(nextSlotStart, useServerNow());
-  const languageNames = languages.map((language) => t(`common.languages.${language}`));
+  const languageNames = languages.map((language) => t(`booking.languages.${language}`));
   return (
     <RowCard>
       <ListRow
         leading={<ProfessionalAvatar specialty={specialty} size={60} />}
         title={displayName}
         subtitle={joinDetails([t(`booking.specialties.${specialty}`), languageNames.join(', ')])}
+        // With a chevron, the tag wraps at 320 dp.
+        trailing={false}
         onPress={onPress}
       >
         <Tag

@@ -44,5 +44,5 @@ export function AudioCallStatus({ state, peerName }: CallPanelProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  status: { paddingHorizontal: SPACING.sm },
+  status: { paddingHorizontal: SPACING.sm, marginVertical: -SPACING.xs },
 });

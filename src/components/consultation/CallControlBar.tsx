@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { IconButton } from '@/components/IconButton';
+import { SPACING } from '@/constants/theme';
 import { useAction } from '@/hooks/useAction';
 import { getSharedMedia, isInCall } from '@/lib/consultation/callSignals';
 import type { CallStore } from '@/stores/consultation/callStore';
@@ -69,5 +70,5 @@ export function CallControlBar({ call }: { call: CallStore }): ReactElement | nu
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', justifyContent: 'space-evenly' },
+  bar: { flexDirection: 'row', justifyContent: 'space-evenly', paddingVertical: SPACING.xs },
 });

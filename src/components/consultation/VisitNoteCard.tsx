@@ -37,6 +37,7 @@ export function VisitNoteCard({ booking, onEdit }: VisitNoteCardProps): ReactEle
     );
   }
 
+  const editLabel = t(text ? 'consultation.note.edit' : 'consultation.note.write');
   return (
     <NoteCard {...card} emptyText={t('consultation.note.none')}>
       {isPending && <Tag accent="warning" icon="clock" label={t('consultation.note.pending')} />}
@@ -48,7 +49,7 @@ export function VisitNoteCard({ booking, onEdit }: VisitNoteCardProps): ReactEle
         <Button
           variant={text ? 'tonal' : 'filled'}
           icon="edit-3"
-          label={t(text ? 'consultation.note.edit' : 'consultation.note.write')}
+          label={draft === null ? editLabel : t('consultation.note.resumeDraft')}
           onPress={onEdit}
         />
       )}

@@ -39,7 +39,7 @@ export function WelcomeCard({ booking }: { booking: Booking }): ReactElement {
             <Tag icon="tag" label={t(`booking.topics.${booking.topic}`)} />
             <Tag icon="user" label={t(`common.ageBands.${booking.member.ageBand}`)} />
             <Tag icon="map-pin" label={t(`common.countries.${booking.country}`)} />
-            <Tag icon="globe" label={t(`common.languages.${booking.member.language}`)} />
+            <Tag icon="globe" label={t(`booking.languages.${booking.member.language}`)} />
           </>
         )}
       </View>

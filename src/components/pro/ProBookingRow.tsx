@@ -51,7 +51,7 @@ export function ProBookingRow({
         displayName,
         t(`common.ageBands.${ageBand}`),
         t(`common.countries.${booking.country}`),
-        language === i18n.language ? '' : t(`common.languages.${language}`),
+        language === i18n.language ? '' : t(`booking.languages.${language}`),
         isCardHeader ? t('booking.minutes', { minutes: booking.durationMin }) : '',
       ])}
       trailing={isCardHeader ? false : undefined}

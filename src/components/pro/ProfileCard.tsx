@@ -47,7 +47,7 @@ export function ProfileCard({
       />
       <ProfileField
         label={t('pro.profile.languages')}
-        values={languages.map((language) => t(`common.languages.${language}`))}
+        values={languages.map((language) => t(`booking.languages.${language}`))}
       />
       <Divider />
       <AppText variant="secondary">{t('pro.profile.changeHint')}</AppText>

@@ -5,14 +5,14 @@ export const assistant: typeof fr.assistant = {
   disclaimer: 'The assistant does not replace a health worker or emergency care.',
   intro: {
     title: 'Ask your question',
-    message: 'An automatic assistant answers at any hour. There is no need to give your name.',
+    message: 'An automated assistant answers day and night. No need to give your name.',
   },
-  signIn: 'With an account, you can ask questions at any hour and come back to the answers.',
+  signIn: 'With an account, you can ask questions at any time and come back to the answers.',
   input: 'Your question',
   waiting: 'The assistant is looking for an answer',
   offline: 'You are offline. Emergency guidance works without a network.',
   queued: 'Your question will wait here until the network is back.',
-  doNotWait: 'If you feel unwell, go to the health centre without waiting.',
+  doNotWait: 'If you feel unwell, go to the health centre right away.',
   historyFailed: 'The conversation could not be updated.',
   refresh: 'Refresh',
   replyKinds: {
@@ -24,9 +24,9 @@ export const assistant: typeof fr.assistant = {
     emergency: 'Emergency',
   },
   readArticle: 'Read the article: {{title}}',
-  book: 'Book a consultation',
+  book: 'Book an appointment',
   afterEmergency:
-    'Your message alerts nobody. Once the danger has passed, a health worker can follow up.',
+    'Your message does not alert anyone. Once the danger has passed, a health worker can follow up.',
   clear: {
     action: 'Clear the conversation',
     title: 'Clear the conversation?',

@@ -15,6 +15,7 @@ export const booking: typeof fr.booking = {
   },
   modes: { chat: 'Chat', video: 'Video', any: 'Either' },
   specialties: { midwife: 'Midwife', doctor: 'Doctor', counsellor: 'Counsellor' },
+  languages: { fr: 'French', en: 'English' },
   formerProfessional: { name: 'Former health worker', subject: 'This health worker' },
   minutes: '{{minutes}}\u00a0min',
   join: 'Join',
@@ -55,7 +56,7 @@ export const booking: typeof fr.booking = {
     empty: {
       title: 'Nobody is available right now',
       widenMode: 'Search both chat and video for more choice.',
-      widenModeAction: 'Search chat and video',
+      widenModeAction: 'Widen my search',
       widenOther: 'Try another topic or another country, or come back later.',
       widenOtherAction: 'Change my search',
     },
@@ -64,12 +65,13 @@ export const booking: typeof fr.booking = {
     days: 'Day',
     chooseTime: 'Choose a time',
     showAllTimes: 'Show all times',
-    holdHint: 'The time you choose is kept for you for 5\u00a0minutes.',
+    holdHint: 'The time you choose is held for you for 5\u00a0minutes.',
     held: 'This slot is yours for another {{minutes}}\u00a0min\u00a0{{seconds}}\u00a0s',
-    holdExpired: 'This slot is no longer kept for you. You can ask for it if it is still free.',
-    startsSoon: 'This is less than 2 hours away: once accepted, it cannot be cancelled.',
+    holdExpired:
+      'This slot is no longer held for you. You can request it if it is still available.',
+    startsSoon: 'This is less than 2\u00a0hours away: once accepted, it cannot be cancelled.',
     submit: 'Request this appointment',
-    empty: 'No slot is available any more',
+    empty: 'No slots left',
     emptyAction: 'See other health workers',
   },
   sent: {
@@ -86,8 +88,8 @@ export const booking: typeof fr.booking = {
     no_show: 'Missed',
   },
   explanations: {
-    requested: '{{name}} has until {{deadline}} to answer. Come back to Karité to see the answer.',
-    confirmed: '{{name}} accepted. You can join from 10 minutes before the start.',
+    requested: '{{name}} has until {{deadline}} to reply. Come back to Karité to see the answer.',
+    confirmed: '{{name}} accepted. You can join from 10\u00a0minutes before the start.',
     declined: '{{name}} cannot see you at this time. You can choose another one.',
     expired: '{{name}} could not answer in time. You can choose another time.',
     cancelled: 'This appointment is cancelled.',
@@ -97,7 +99,7 @@ export const booking: typeof fr.booking = {
     pro_absent: 'You were there. {{name}} could not come, and we are sorry. You can book again.',
     done: 'The consultation is over.',
     no_show:
-      'The appointment closed 15 minutes after its start. It happens: you can book another one.',
+      'The appointment closed 15\u00a0minutes after its start. It happens: you can book another one.',
   },
   updates: {
     confirmed: 'Appointment confirmed',
@@ -107,13 +109,13 @@ export const booking: typeof fr.booking = {
   },
   detail: {
     title: 'My appointment',
-    ready: 'It is time: you can join.',
+    ready: 'You can join now.',
     outdated: 'The time of this appointment has passed. It will update when the network is back.',
     cancellableUntil: 'You can cancel until {{time}}.',
     note: 'Health worker’s note',
     noNote: 'The health worker has not left a note.',
     transcript: 'Read the conversation',
-    notFound: 'This appointment cannot be found',
+    notFound: 'Appointment not found',
   },
   cancellation: {
     requested: {
@@ -139,6 +141,7 @@ export const bookingErrors: typeof fr.bookingErrors = {
   service_not_offered:
     'This health worker no longer offers this topic in this country. Choose another one.',
   invalid_transition: 'This appointment has changed in the meantime.',
-  cancellation_too_late: 'An appointment cannot be cancelled less than 2 hours before it starts.',
-  booking_not_joinable: 'The consultation opens 10 minutes before a confirmed appointment.',
+  cancellation_too_late:
+    'An appointment cannot be cancelled less than 2\u00a0hours before it starts.',
+  booking_not_joinable: 'The consultation opens 10\u00a0minutes before a confirmed appointment.',
 };

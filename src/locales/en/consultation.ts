@@ -15,22 +15,22 @@ export const consultation: typeof fr.consultation = {
     ended: 'Conversation closed',
   },
   connection: {
-    offline: 'You are offline. Your messages will go when the network is back.',
-    lost: 'The connection dropped. Your messages will go when it is back.',
+    offline: 'You are offline. Your messages will be sent when the network is back.',
+    lost: 'The connection dropped. Your messages will be sent when it is back.',
     outdated: 'You are offline. Some messages may be missing.',
   },
   welcome: {
     member: {
       waiting: {
         title: 'You are in the right place',
-        message: '{{name}} is not here yet. You can already write.',
+        message: '{{name}} is not here yet. You can start writing.',
       },
-      started: { title: 'Take your time', message: 'You can ask all your questions.' },
+      started: { title: 'Take your time', message: 'You can ask anything.' },
     },
     pro: {
       waiting: {
         title: 'Waiting for the person',
-        message: 'If they have not come by {{time}}, the appointment is marked as missed.',
+        message: 'If they have not come by {{time}}, the appointment will be marked as missed.',
       },
       started: {
         title: 'The person has arrived',
@@ -40,10 +40,10 @@ export const consultation: typeof fr.consultation = {
     slot: 'From {{start}} to {{end}}',
   },
   unavailable: {
-    upcoming: { title: 'It is a little early', message: 'You can come in {{time}}.' },
+    upcoming: { title: 'It is a little early', message: 'You can join {{time}}.' },
     requested: {
       title: 'Appointment not confirmed yet',
-      message: 'The conversation opens 10 minutes before a confirmed appointment.',
+      message: 'The conversation opens 10\u00a0minutes before a confirmed appointment.',
     },
     unknown: {
       title: 'Consultation not found',
@@ -60,7 +60,8 @@ export const consultation: typeof fr.consultation = {
   end: {
     action: 'End',
     title: 'End the consultation?',
-    message: 'The conversation closes for you both. You will have 24 hours to share your note.',
+    message:
+      'The conversation closes for you both. You will have 24\u00a0hours to share your note.',
     confirm: 'Yes, end it',
   },
   note: {
@@ -70,13 +71,13 @@ export const consultation: typeof fr.consultation = {
     label: 'Your advice',
     placeholder: 'What to remember, what to do, when to come back…',
     privateHint: 'This draft is private. You will share it after the consultation.',
-    shareHint:
-      'The person sees this note as soon as you share it. You can change it until {{time}}.',
+    shareHint: 'They will see this note as soon as you share it. You can edit it until {{time}}.',
     saved: 'Draft saved',
     share: 'Share the note',
     backToChat: 'Back to the conversation',
     write: 'Write the note',
-    edit: 'Change the note',
+    edit: 'Edit the note',
+    resumeDraft: 'Continue the draft',
     shared: 'Shared',
     pending: 'Waiting for the network',
     unshared: 'Draft not shared',
@@ -89,7 +90,7 @@ export const consultation: typeof fr.consultation = {
   },
   call: {
     open: 'Video or audio call',
-    available: 'You can also talk',
+    available: 'Prefer to talk?',
     invitation: '{{name}} is calling you',
     start: 'Call',
     answer: 'Answer',
@@ -98,7 +99,7 @@ export const consultation: typeof fr.consultation = {
       speaker: {
         title: 'Speaker',
         enabled: 'People around you can hear the call.',
-        disabled: 'Off: you listen at your ear or with earphones.',
+        disabled: 'Off: hold the phone to your ear or use earphones.',
       },
       video: { title: 'With video', cost: 'About 5 MB a minute' },
       audio: { title: 'Voice only', cost: 'About 1 MB a minute' },
@@ -110,7 +111,7 @@ export const consultation: typeof fr.consultation = {
       peerAudioOnly: 'Video starts if {{name}} turns it on too',
       peerCameraOff: '{{name}} turned the camera off',
       peerMuted: 'Their microphone is off',
-      peerOffersVideo: '{{name}} offers video',
+      peerOffersVideo: '{{name}} would like to use video',
     },
     controls: {
       mute: 'Mute',
@@ -125,8 +126,8 @@ export const consultation: typeof fr.consultation = {
     },
     notice: {
       outcomes: {
-        audio: '{{cause}}: carrying on without video',
-        chat: '{{cause}}: carrying on in writing',
+        audio: '{{cause}}: continuing without video',
+        chat: '{{cause}}: continuing by chat',
       },
       local: {
         hang_up: 'Call ended',

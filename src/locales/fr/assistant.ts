@@ -9,7 +9,7 @@ export const assistant = {
     'Avec un compte, vous pouvez poser vos questions à toute heure et retrouver les réponses.',
   input: 'Votre question',
   waiting: 'L’assistant cherche une réponse',
-  offline: 'Vous êtes hors ligne. Les conseils d’urgence restent là.',
+  offline: 'Vous êtes hors ligne. Les conseils d’urgence restent disponibles.',
   queued: 'Votre question attend ici le retour du réseau.',
   doNotWait: 'Si vous vous sentez mal, allez au centre de santé sans attendre.',
   historyFailed: 'La conversation n’a pas pu être mise à jour.',
@@ -33,7 +33,7 @@ export const assistant = {
       'Vos questions et les réponses seront effacées de ce téléphone et de votre compte, pour toujours.',
     confirm: 'Oui, tout effacer',
     done: 'Conversation effacée.',
-    doneOnPhone: 'Effacée de ce téléphone. Elle le sera de votre compte au retour du réseau.',
+    doneOnPhone: 'Effacée de ce téléphone. Elle sera effacée de votre compte au retour du réseau.',
   },
   suggestions: {
     firstPeriod: 'Quand arrivent les premières règles ?',

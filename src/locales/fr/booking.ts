@@ -13,6 +13,7 @@ export const booking = {
   },
   modes: { chat: 'Par\u00a0écrit', video: 'Vidéo', any: 'Les deux' },
   specialties: { midwife: 'Sage-femme', doctor: 'Médecin', counsellor: 'Écoute et conseil' },
+  languages: { fr: 'Français', en: 'Anglais' },
   formerProfessional: { name: 'Ancien soignant', subject: 'Ce soignant' },
   minutes: '{{minutes}}\u00a0min',
   join: 'Rejoindre',
@@ -54,7 +55,7 @@ export const booking = {
     empty: {
       title: 'Personne n’est libre pour le moment',
       widenMode: 'Cherchez à la fois par écrit et en vidéo pour avoir plus de choix.',
-      widenModeAction: 'Chercher écrit et vidéo',
+      widenModeAction: 'Élargir ma recherche',
       widenOther: 'Essayez un autre sujet ou un autre pays, ou revenez plus tard.',
       widenOtherAction: 'Modifier ma recherche',
     },
@@ -68,7 +69,7 @@ export const booking = {
     holdExpired:
       'Ce créneau ne vous est plus réservé. Vous pouvez le demander s’il est encore libre.',
     startsSoon:
-      'C’est dans moins de 2 heures : une fois accepté, ce rendez-vous ne pourra plus être annulé.',
+      'C’est dans moins de 2\u00a0heures : une fois la demande acceptée, vous ne pourrez plus annuler.',
     submit: 'Demander ce rendez-vous',
     empty: 'Plus aucun créneau disponible',
     emptyAction: 'Voir les autres soignants',
@@ -89,7 +90,7 @@ export const booking = {
   explanations: {
     requested:
       '{{name}} a jusqu’à {{deadline}} pour répondre. Revenez dans Karité pour voir sa réponse.',
-    confirmed: '{{name}} a accepté. Vous pourrez entrer 10 minutes avant l’heure.',
+    confirmed: '{{name}} a accepté. Vous pourrez entrer 10\u00a0minutes avant l’heure.',
     declined:
       '{{name}} ne peut pas vous recevoir à cette heure. Vous pouvez choisir un autre moment.',
     expired: '{{name}} n’a pas pu répondre à temps. Vous pouvez choisir un autre moment.',
@@ -101,7 +102,7 @@ export const booking = {
       'Vous étiez là. {{name}} n’a pas pu venir, et nous en sommes désolés. Vous pouvez reprendre rendez-vous.',
     done: 'La consultation est terminée.',
     no_show:
-      'Le rendez-vous s’est fermé 15 minutes après l’heure prévue. Cela arrive : vous pouvez en prendre un autre.',
+      'Le rendez-vous s’est fermé 15\u00a0minutes après l’heure prévue. Cela arrive : vous pouvez en prendre un autre.',
   },
   updates: {
     confirmed: 'Rendez-vous confirmé',
@@ -142,6 +143,6 @@ export const bookingErrors = {
   booking_overlap: 'Vous avez déjà un rendez-vous à cette heure. Choisissez-en une autre.',
   service_not_offered: 'Ce soignant ne propose plus ce sujet dans ce pays. Choisissez-en un autre.',
   invalid_transition: 'Ce rendez-vous a changé entre-temps.',
-  cancellation_too_late: 'On ne peut plus annuler moins de 2 heures avant le rendez-vous.',
-  booking_not_joinable: 'La consultation ouvre 10 minutes avant un rendez-vous confirmé.',
+  cancellation_too_late: 'On ne peut plus annuler moins de 2\u00a0heures avant le début.',
+  booking_not_joinable: 'La consultation ouvre 10\u00a0minutes avant un rendez-vous confirmé.',
 };

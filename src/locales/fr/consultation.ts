@@ -28,7 +28,7 @@ export const consultation = {
     pro: {
       waiting: {
         title: 'En attente de la personne',
-        message: 'Si elle n’est pas là à {{time}}, le rendez-vous sera noté comme manqué.',
+        message: 'Le rendez-vous sera noté comme manqué si elle n’arrive pas avant {{time}}.',
       },
       started: { title: 'La personne est arrivée', message: 'Cet échange reste entre vous deux.' },
     },
@@ -38,7 +38,7 @@ export const consultation = {
     upcoming: { title: 'C’est un peu tôt', message: 'Vous pourrez entrer {{time}}.' },
     requested: {
       title: 'Rendez-vous pas encore confirmé',
-      message: 'La conversation s’ouvre 10 minutes avant un rendez-vous confirmé.',
+      message: 'La conversation s’ouvre 10\u00a0minutes avant un rendez-vous confirmé.',
     },
     unknown: {
       title: 'Consultation introuvable',
@@ -56,7 +56,7 @@ export const consultation = {
     action: 'Terminer',
     title: 'Terminer la consultation ?',
     message:
-      'La conversation se ferme pour vous deux. Vous aurez 24 heures pour partager votre note.',
+      'La conversation se ferme pour vous deux. Vous aurez 24\u00a0heures pour partager votre note.',
     confirm: 'Oui, terminer',
   },
   note: {
@@ -67,12 +67,13 @@ export const consultation = {
     placeholder: 'Ce qu’il faut retenir, quoi faire, quand revenir…',
     privateHint: 'Ce brouillon est privé. Vous le partagerez après la consultation.',
     shareHint:
-      'La personne verra cette note dès que vous la partagez. Modifiable jusqu’à {{time}}.',
+      'La personne verra cette note dès que vous la partagerez. Modifiable jusqu’à {{time}}.',
     saved: 'Brouillon enregistré',
     share: 'Partager la note',
     backToChat: 'Revenir à la conversation',
     write: 'Écrire la note',
     edit: 'Modifier la note',
+    resumeDraft: 'Reprendre le brouillon',
     shared: 'Partagée',
     pending: 'En attente du réseau',
     unshared: 'Brouillon non partagé',
@@ -94,7 +95,7 @@ export const consultation = {
       speaker: {
         title: 'Haut-parleur',
         enabled: 'On peut entendre l’appel autour de vous.',
-        disabled: 'Coupé : vous écoutez à l’oreille ou avec des écouteurs.',
+        disabled: 'Coupé : téléphone à l’oreille, ou avec des écouteurs.',
       },
       video: { title: 'Avec la vidéo', cost: 'Environ 5 Mo par minute' },
       audio: { title: 'Voix seulement', cost: 'Environ 1 Mo par minute' },

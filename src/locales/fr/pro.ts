@@ -58,7 +58,7 @@ export const pro = {
     remove: 'Retirer le créneau de {{time}}',
     removed: 'Créneau retiré.',
     clearDay: 'Retirer les créneaux libres du jour',
-    clearDayTitle: 'Libérer ce jour ?',
+    clearDayTitle: 'Retirer ces créneaux ?',
     clearDayMessage:
       'Les créneaux libres du {{date}} seront retirés. Les demandes et les rendez-vous restent.',
     clearDayConfirm: 'Oui, retirer',
@@ -91,7 +91,7 @@ export const pro = {
       pastTime: 'Cette heure est déjà passée.',
       tooFarAhead: 'Choisissez un jour dans les {{dayCount}} prochains jours.',
       noWeekday: 'Choisissez au moins un jour.',
-      rangeTooShort: 'Laissez le temps d’une séance après le début.',
+      rangeTooShort: 'Choisissez une heure plus tardive.',
       lastBeforeFirst: 'Ce jour vient avant le premier.',
       noSlot: 'Aucun créneau à venir dans cette période. Allongez-la.',
       tooManySlots: 'Cela fait plus de {{maxCount}} créneaux. Raccourcissez la période.',
@@ -119,15 +119,16 @@ export const pro = {
   },
   explanations: {
     requested: 'Sans réponse de votre part, la demande expire {{deadline}}.',
-    confirmed: 'Vous pouvez entrer dès 10 minutes avant l’heure, et au plus tard 15 minutes après.',
+    confirmed:
+      'Vous pouvez entrer dès 10\u00a0minutes avant l’heure, et au plus tard 15\u00a0minutes après.',
     declined: 'Vous avez refusé cette demande.',
     expired: 'La demande a expiré sans réponse.',
     cancelled: 'Ce rendez-vous est annulé.',
     member_cancelled: 'La personne a annulé.',
     pro_cancelled: 'Vous avez annulé ce rendez-vous.',
     pro_unavailable: 'Annulé à la suite d’un changement de votre profil.',
-    pro_absent: 'La personne était là. Le rendez-vous s’est fermé après 15 minutes sans vous.',
-    done: 'La note reste modifiable pendant 24 heures après la fin.',
+    pro_absent: 'La personne était là. Le rendez-vous s’est fermé après 15\u00a0minutes sans vous.',
+    done: 'La note reste modifiable pendant 24\u00a0heures après la fin.',
     no_show: 'La personne n’est pas venue.',
   },
 };
@@ -141,5 +142,6 @@ export const proErrors = {
   slot_too_far_ahead: 'Choisissez un jour dans les 90 prochains jours.',
   consultation_not_started: 'Vous pourrez terminer quand la personne vous aura rejoint.',
   consultation_started: 'La consultation a commencé. Terminez-la depuis la conversation.',
-  note_locked: 'La note ne se modifie que pendant la consultation et les 24 heures qui suivent.',
+  note_locked:
+    'La note ne se modifie que pendant la consultation et les 24\u00a0heures qui suivent.',
 };

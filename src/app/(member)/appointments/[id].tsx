@@ -11,6 +11,7 @@ import { NoteCard, TranscriptLink } from '@/components/booking/ConsultationRecor
 import { JoinButton } from '@/components/booking/JoinButton';
 import { ProfessionalAvatar } from '@/components/booking/ProfessionalAvatar';
 import { Button } from '@/components/Button';
+import { ListenButton } from '@/components/ListenButton';
 import { Notice } from '@/components/Notice';
 import { useBookingPolling } from '@/hooks/booking/useBookingPolling';
 import { useBookingTexts } from '@/hooks/booking/useBookingTexts';
@@ -80,7 +81,9 @@ function Appointment({ booking }: { booking: Booking }): ReactElement {
           title={t('booking.detail.note')}
           note={booking.note}
           emptyText={t('booking.detail.noNote')}
-        />
+        >
+          {booking.note ? <ListenButton text={booking.note} /> : null}
+        </NoteCard>
       ) : (
         <Notice accent={booking.state === 'confirmed' ? 'primary' : 'warning'} text={explanation} />
       )}

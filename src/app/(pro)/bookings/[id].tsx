@@ -30,7 +30,7 @@ function ProBooking({ booking }: { booking: Booking }): ReactElement {
           title: member.displayName || t('pro.anonymousMember'),
           subtitle: joinDetails([
             t(`common.ageBands.${member.ageBand}`),
-            t(`common.languages.${member.language}`),
+            t(`booking.languages.${member.language}`),
           ]),
         }}
       />
