@@ -70,6 +70,7 @@ interface ChoiceGroupProps<Value> {
   accent?: Accent;
   /** Lays the chips out in columns of equal width, instead of at their natural width. */
   columnCount?: number;
+  chipStyle?: StyleProp<ViewStyle>;
 }
 
 /** Chips of which one is selected. */
@@ -80,6 +81,7 @@ export function ChoiceGroup<Value extends string | number>({
   onChange,
   accent,
   columnCount,
+  chipStyle,
 }: ChoiceGroupProps<Value>): ReactElement {
   const styles = useStyles();
   // One more chip of this basis would not fit beside the gaps, so each line holds `columnCount`.
@@ -101,7 +103,7 @@ export function ChoiceGroup<Value extends string | number>({
           accent={accent}
           isSelected={choice.value === value}
           onPress={() => onChange(choice.value)}
-          style={columnStyle}
+          style={[columnStyle, chipStyle]}
         />
       ))}
     </View>

@@ -50,7 +50,7 @@ export function Notice({
 }
 
 const styles = StyleSheet.create({
-  notice: { borderRadius: RADIUS.button, padding: SPACING.md, gap: SPACING.sm },
+  notice: { borderRadius: RADIUS.button, padding: SPACING.md, gap: SPACING.md },
   message: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   texts: { flex: 1 },
 });

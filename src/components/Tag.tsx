@@ -12,6 +12,7 @@ interface TagProps {
   accent?: Accent;
   icon?: IconName;
   isCentered?: boolean;
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -21,6 +22,7 @@ export function Tag({
   accent = 'primary',
   icon,
   isCentered,
+  maxFontSizeMultiplier,
   style,
 }: TagProps): ReactElement {
   const backgroundColor = useColors()[`${accent}Container`];
@@ -33,7 +35,7 @@ export function Tag({
       ]}
     >
       {icon && <Icon name={icon} size={14} color={accent} />}
-      <AppText variant="tag" color={accent}>
+      <AppText variant="tag" color={accent} maxFontSizeMultiplier={maxFontSizeMultiplier}>
         {label}
       </AppText>
     </View>

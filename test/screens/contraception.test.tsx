@@ -66,7 +66,7 @@ it('refuses an injection date that is a year ahead', async () => {
 
 it.each([
   ['2027-03-29', /le 29 mars au plus tard/],
-  ['2027-03-21', 'La date du renouvellement est passée'],
+  ['2027-03-21', 'La date de renouvellement est passée'],
 ])('shows a renewal due on %s on Home', async (renewalDate, expectedText) => {
   await renderWithMethod('/', 'injection', renewalDate);
 

@@ -154,7 +154,7 @@ describe('tracker', () => {
     const pregnancy = [buildPregnancy(), buildPregnancy({ lmpDate: '2026-10-30' })];
     await renderSignedInApp('/', { records: { pregnancy } });
 
-    await tapControl(/^Naissance prévue le 9\sjuillet/);
+    await tapControl(/^Naissance prévue\sle 9\sjuillet/);
 
     expect(await screen.findByText('24 semaines')).toBeOnTheScreen();
   });

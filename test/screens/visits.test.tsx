@@ -25,7 +25,7 @@ it('collapses the earlier contacts for a start at week 28', async () => {
 
 it('records an earlier contact as done', async () => {
   await renderTimeline();
-  await tapControl(/Déjà allée avant/);
+  await tapControl(/Des visites déjà faites/);
   await tapControl(/^Visite 1/);
 
   await tapControl('Enregistrer');

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
-import { CardAndMagnifier } from '@/components/illustrations/card/CardAndMagnifier';
+import { RapidTest } from '@/components/illustrations/unprotectedSex/careSteps';
 import { BloodGroupField } from '@/components/pregnancy/BloodGroupField';
 import { StatusView } from '@/components/StatusView';
 import { FormScreen } from '@/components/tracking/FormScreen';
@@ -25,7 +25,7 @@ export default function BloodGroupScreen(): ReactElement {
   return (
     <FormScreen title={t('card.bloodGroup.title')} form={form}>
       <StatusView
-        illustration={CardAndMagnifier}
+        illustration={RapidTest}
         title={t('card.bloodGroup.question')}
         message={t('card.bloodGroup.message')}
       />

@@ -20,11 +20,12 @@ export function CodeChangeNotice({
   const { t } = useTranslation();
   const { values } = useAccount();
   const acknowledgment = useAction(() => values.setValue(ACKNOWLEDGED_CARD_CODE, cardCode));
+  const nonBreakingCode = formatCardCode(supersededCode).replaceAll(' ', '\u00a0');
   return (
     <Notice
       icon="refresh-cw"
       title={t('card.codeChange.title')}
-      text={t('card.codeChange.message', { code: formatCardCode(supersededCode) })}
+      text={t('card.codeChange.message', { code: nonBreakingCode })}
     >
       <Button variant="outlined" label={t('common.understood')} onPress={acknowledgment.run} />
     </Notice>

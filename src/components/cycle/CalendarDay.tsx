@@ -105,9 +105,12 @@ export const useMarkStyles = createStylesHook((colors) => ({
   bandEnd: { borderTopRightRadius: MARK_RADIUS, borderBottomRightRadius: MARK_RADIUS },
   loggedBand: { backgroundColor: colors.period },
   fertileBand: { backgroundColor: colors.fertileContainer },
+  // The relative width keeps adjacent circles apart in a narrow window.
   circle: {
-    width: MARK_SIZE,
-    height: MARK_SIZE,
+    width: '90%',
+    aspectRatio: 1,
+    maxWidth: MARK_SIZE,
+    maxHeight: MARK_SIZE,
     borderRadius: MARK_RADIUS,
     alignItems: 'center',
     justifyContent: 'center',

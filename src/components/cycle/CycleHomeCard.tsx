@@ -15,11 +15,11 @@ import { getDayMark } from '@/lib/cycle/getDayMark';
 import type { CyclePrediction } from '@/lib/cycle/predictCycle';
 import { listDates } from '@/lib/dates';
 
-import { CycleRing } from './CycleRing';
+import { CycleRing, MAX_RING_SCALE } from './CycleRing';
 import { LogPeriodButton } from './LogPeriodButton';
 
-/** The ring has a fixed size, so its text cannot grow without limit. */
-const RING_TEXT_PROPS = { isCentered: true, maxFontSizeMultiplier: 1.2 };
+/** The text stops growing at the same scale as the ring. */
+const RING_TEXT_PROPS = { isCentered: true, maxFontSizeMultiplier: MAX_RING_SCALE };
 
 function PredictionRing({
   overview,
@@ -54,7 +54,7 @@ function PredictionRing({
             {headline.below}
           </AppText>
         ) : null}
-        {isEstimate && <Tag accent="warning" label={t('cycle.estimate')} isCentered />}
+        {isEstimate && <Tag accent="warning" label={t('cycle.estimate')} {...RING_TEXT_PROPS} />}
       </CycleRing>
       {(todayMark === 'fertile' || todayMark === 'ovulation') && (
         <Tag accent="fertile" icon="sun" label={t('cycle.ring.fertileToday')} isCentered />

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Circle, Text } from 'react-native-svg';
 
 import { Canvas } from '@/components/illustrations/Canvas';
-import { FONTS, type ColorName } from '@/constants/theme';
+import { FONTS, SPACING, type ColorName } from '@/constants/theme';
 import type { DayMark } from '@/lib/cycle/getDayMark';
 import { useColors } from '@/providers/ThemeProvider';
 
@@ -11,6 +11,11 @@ const SIZE = 228;
 const TODAY_RADIUS = 14;
 const RING_RADIUS = SIZE / 2 - TODAY_RADIUS;
 const MAX_DOT_RADIUS = 8.5;
+const BASE_WINDOW_WIDTH = 360;
+/** The padding of the screen and of the card, on both sides. */
+const HORIZONTAL_PADDING = 4 * SPACING.lg;
+
+export const MAX_RING_SCALE = 1.2;
 
 const MARK_COLORS: Record<DayMark, ColorName> = {
   logged: 'period',
@@ -34,14 +39,22 @@ function getDotCenter(dayIndex: number, dayCount: number): { cx: number; cy: num
   };
 }
 
+/** The ring grows with the system text size and the window width, as far as its card allows. */
+function useRingSize(): number {
+  const { width, fontScale } = useWindowDimensions();
+  const scale = Math.max(1, fontScale, width / BASE_WINDOW_WIDTH);
+  return Math.min(SIZE * scale, SIZE * MAX_RING_SCALE, width - HORIZONTAL_PADDING);
+}
+
 export function CycleRing({ marks, cycleDay, children }: CycleRingProps): ReactElement {
   const colors = useColors();
+  const ringSize = useRingSize();
   const dotRadius = Math.min(MAX_DOT_RADIUS, (0.85 * Math.PI * RING_RADIUS) / marks.length);
   const today = getDotCenter(cycleDay - 1, marks.length);
 
   return (
     <View style={styles.ring}>
-      <Canvas size={SIZE} viewBoxWidth={SIZE} viewBoxHeight={SIZE}>
+      <Canvas size={ringSize} viewBoxWidth={SIZE} viewBoxHeight={SIZE}>
         {marks.map((mark, index) => (
           <Circle
             key={index}

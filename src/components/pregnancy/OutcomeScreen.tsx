@@ -22,7 +22,7 @@ import { useAccount } from '@/providers/AccountProvider';
 
 import { AftercareCards } from './AftercareCards';
 
-const ILLUSTRATIONS: Record<PregnancyEndReason, IllustrationComponent> = {
+export const OUTCOME_ILLUSTRATIONS: Record<PregnancyEndReason, IllustrationComponent> = {
   birth: MotherAndBaby,
   loss: OilLamp,
   other: SheaBranch,
@@ -54,7 +54,7 @@ export function OutcomeScreen({ pregnancy }: { pregnancy: EndedPregnancy }): Rea
   return (
     <Screen header={<BackHeader title={t('home.trackingTitle')} />}>
       <StatusView
-        illustration={ILLUSTRATIONS[reason]}
+        illustration={OUTCOME_ILLUSTRATIONS[reason]}
         title={t(`pregnancy.outcomes.${reason}.title`)}
         message={t(`pregnancy.outcomes.${reason}.message`)}
       />

@@ -1,3 +1,4 @@
+import type { PregnancyEndReason } from '@shared/pregnancy';
 import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +7,6 @@ import { Button } from '@/components/Button';
 import { Card, RowCard } from '@/components/Card';
 import { IconCircle } from '@/components/Icon';
 import { MotherAndBaby } from '@/components/illustrations/pregnancy/MotherAndBaby';
-import { OilLamp } from '@/components/illustrations/pregnancy/OilLamp';
 import { PregnantWoman } from '@/components/illustrations/PregnantWoman';
 import { ListRow } from '@/components/ListRow';
 import { StatusView } from '@/components/StatusView';
@@ -17,17 +17,22 @@ import { getDisplayedOutcome } from '@/lib/pregnancy/getDisplayedOutcome';
 import { findActivePregnancy, findLastEndedPregnancy } from '@/lib/pregnancy/pregnancyState';
 
 import { ActivePregnancy } from './ActivePregnancy';
+import { OUTCOME_ILLUSTRATIONS } from './OutcomeScreen';
 import { StartPregnancyButton } from './StartPregnancyButton';
 
 /** Follows a pregnancy that ended without a birth, so it shows no picture of a pregnancy or a baby. */
-function StoppedTracker(): ReactElement {
+function StoppedTracker({
+  outcome,
+}: {
+  outcome: Exclude<PregnancyEndReason, 'birth'>;
+}): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   return (
     <>
       <Card>
         <StatusView
-          illustration={OilLamp}
+          illustration={OUTCOME_ILLUSTRATIONS[outcome]}
           title={t('pregnancy.stopped.title')}
           message={t('pregnancy.stopped.message')}
           action={{
@@ -59,8 +64,9 @@ export function PregnancyTracker(): ReactElement {
   if (activePregnancy) {
     return <ActivePregnancy pregnancy={activePregnancy} />;
   }
-  if (endedPregnancy && getDisplayedOutcome(records, endedPregnancy) !== 'birth') {
-    return <StoppedTracker />;
+  const outcome = endedPregnancy && getDisplayedOutcome(records, endedPregnancy);
+  if (outcome && outcome !== 'birth') {
+    return <StoppedTracker outcome={outcome} />;
   }
   if (endedPregnancy && wasActiveOnMount) {
     return <SectionRedirect section="baby" />;

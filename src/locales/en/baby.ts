@@ -6,11 +6,11 @@ export const baby: typeof fr.baby = {
   nameList: '{{first}} and {{last}}',
   children: 'My children',
   firstDay: 'Welcome!',
-  birthDate: 'Born\non {{date}}',
-  open: 'See my baby’s care',
+  birthDate: 'Born on\n{{date}}',
+  open: 'Open the baby tracker',
   postnatalHistory: 'My visits after the birth',
   learn: 'Advice for you and your baby',
-  edit: 'Change the name or the date',
+  edit: 'Change name or date',
   addAnother: 'Add another child',
   prompt: { title: 'Is your baby already born?', subtitle: 'Follow visits and vaccines.' },
   empty: {
@@ -28,7 +28,7 @@ export const baby: typeof fr.baby = {
   form: {
     addTitle: 'Add a child',
     editTitle: 'The birth',
-    count: 'One baby, or twins?',
+    count: 'How many babies?',
     babies_one: '{{count}} baby',
     babies_other: '{{count}} babies',
     name: 'First name (optional)',

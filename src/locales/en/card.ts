@@ -35,7 +35,7 @@ export const card: typeof fr.card = {
   accesses: {
     title: 'Who read my card',
     emptyTitle: 'Nobody so far',
-    emptyMessage: 'Anyone who reads it will show here.',
+    emptyMessage: 'Anyone who reads it will appear here.',
     deletedAccount: 'Deleted account',
     showMore: 'Show older ones',
     offline: 'This list will update when the signal is back.',
@@ -81,7 +81,7 @@ export const card: typeof fr.card = {
       message: 'It is not formatted for this phone. Try again, or use another tag.',
     },
     tooSmall: {
-      title: 'This tag has too little space',
+      title: 'Not enough space on this tag',
       message: 'The code does not fit on it. Try another tag.',
     },
     connectionLost: {
@@ -101,7 +101,7 @@ export const card: typeof fr.card = {
     action: 'Change my code',
     question: 'Change your code?',
     message:
-      'This helps if you lost your tag. The old code and its sharing stop as soon as this phone has signal. You will need to write the new code to your tag.',
+      'This helps if you lost your tag. As soon as this phone has signal, the old code stops working and sharing ends. You will need to write the new code to your tag.',
     confirm: 'Yes, change it',
     done: 'Your card has a new code.',
   },

@@ -8,9 +8,9 @@ export const contraception: typeof fr.contraception = {
   stopped: 'Method removed, reminders stopped.',
   book: 'Ask a health worker',
   missedPill: 'Missed one?',
-  stiNote: 'Only condoms also protect against STIs and HIV.',
+  stiNote: 'Only condoms also protect against STIs\u00a0and\u00a0HIV.',
   fertileWindowHidden:
-    'Your contraception contains hormones, which change the cycle. So fertile days cannot be worked out.',
+    'Your contraception contains hormones, which change your cycle, so fertile days cannot be predicted.',
   empty: {
     title: 'A reminder at the right time',
     message: 'Tell us your method. Karité discreetly reminds you when to take it or renew it.',
@@ -81,7 +81,7 @@ export const contraception: typeof fr.contraception = {
     overdue: {
       title: 'The renewal date has passed',
       message:
-        'It was {{date}}. You may no longer be protected: use a condom and go to the health centre soon.',
+        'It was {{date}}. You may no longer be protected: use a condom and go to the health centre as soon as you can.',
     },
   },
 };

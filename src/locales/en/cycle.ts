@@ -4,7 +4,7 @@ export const cycle: typeof fr.cycle = {
   logPeriod: 'Log my period',
   editPeriod: 'Update this period',
   estimate: 'estimate',
-  notContraception: 'This tracking is not contraception.',
+  notContraception: 'This tracker is not contraception.',
   ring: {
     periodIn: 'Period in',
     around: 'around {{date}}',

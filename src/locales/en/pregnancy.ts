@@ -52,7 +52,7 @@ export const pregnancy: typeof fr.pregnancy = {
     lmpDate: {
       choice: 'Last period',
       label: 'First day of your last period',
-      hint: 'Not sure? Choose a close date. You can correct it later.',
+      hint: 'Not sure? Give your best guess. You can correct it later.',
       future: 'This date has not come yet. Choose a past day.',
       tooOld: 'This date is more than 44 weeks ago. Check the month and the year.',
     },
@@ -77,7 +77,7 @@ export const pregnancy: typeof fr.pregnancy = {
   lateTerm: {
     title: 'Are you still pregnant?',
     message:
-      'If so, go to the maternity ward today, even if all is well. From 41 weeks you need a check.',
+      'If so, go to the maternity ward today, even if all is well. From 41\u00a0weeks you need a check-up.',
     hasEnded: 'No, I am no longer pregnant',
     correctDates: 'My dates are wrong',
   },
@@ -92,7 +92,7 @@ export const pregnancy: typeof fr.pregnancy = {
     },
     birthDate: 'Date of birth',
     date: 'Which day?',
-    hint: 'Reminders of prenatal visits will stop. You can undo this.',
+    hint: 'Prenatal visit reminders will stop. You can undo this.',
     errors: {
       missingReason: 'Choose an answer.',
       future: 'This date has not come yet.',
@@ -107,7 +107,7 @@ export const pregnancy: typeof fr.pregnancy = {
     loss: {
       title: 'We are so sorry',
       message:
-        'It is not your fault. Take all the time you need. The reminders for it have stopped.',
+        'It is not your fault. Take all the time you need. Pregnancy reminders have stopped.',
     },
     other: {
       title: 'Tracking has stopped',

@@ -8,7 +8,7 @@ export const reminders: typeof fr.reminders = {
   upcoming: 'Coming up',
   firesAt: 'Reminder: {{time}}',
   everyDay: 'Every day at {{time}}',
-  neutralHint: 'Outside the app, a reminder only says “You have a reminder”.',
+  neutralHint: 'Outside the app, a reminder only says\n“You have a reminder”.',
   titles: {
     period: 'Your period is coming',
     fertile: 'Fertile days begin',

@@ -19,7 +19,7 @@ export const sync: typeof fr.sync = {
     guest: 'Everything else is intact. Check your tracking and log again what is missing.',
   },
   unreadable: {
-    title: 'Your data will not open',
+    title: 'Your data cannot be opened',
     message: 'The phone cannot unlock it. Nothing was erased. Restart the phone, then try again.',
     erase: 'Erase and start again',
     eraseWarning:

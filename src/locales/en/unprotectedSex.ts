@@ -15,7 +15,7 @@ export const unprotectedSex: typeof fr.unprotectedSex = {
     within72Hours: { title: '1 to 3 days ago', detail: 'Between 24 and 72 hours' },
     within120Hours: { title: '4 or 5 days ago', detail: 'Between 72 and 120 hours' },
     over120Hours: { title: 'More than 5 days ago', detail: 'Even long ago' },
-    unknown: { title: 'I do not know', detail: 'Or it happened more than once' },
+    unknown: { title: 'I don’t know', detail: 'Or it happened more than once' },
   },
   destinations: {
     hivProphylaxis: {
@@ -45,7 +45,7 @@ export const unprotectedSex: typeof fr.unprotectedSex = {
       message:
         'At the health centre, ask for emergency HIV medicine (PEP). The sooner it starts, the better it protects: within 24 hours is best.',
       expiredMessage:
-        'The emergency medicine is no longer started. This does not mean that you have HIV: only a test can tell, and HIV can be treated.',
+        'After this time, the emergency medicine is no longer offered. This does not mean that you have HIV: only a test can tell, and HIV can be treated.',
       timeLimit: 'No later than 72 hours (3 days) after sex',
     },
     emergencyContraception: {
@@ -65,6 +65,6 @@ export const unprotectedSex: typeof fr.unprotectedSex = {
   support: {
     title: 'If it was forced, it is not your fault',
     message:
-      'You can ask for care without going to the police. Talk to someone you trust, or call. If you are hurt or in danger, call right away.',
+      'You can ask for care without going to the police. Talk to someone you trust, or call one of these numbers. If you are hurt or in danger, call right away.',
   },
 };

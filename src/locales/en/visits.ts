@@ -10,7 +10,7 @@ export const visits: typeof fr.visits = {
       showAll: 'See all visits',
       lateStart:
         'It is never too late to start. At your first visit, the early tests will be done too.',
-      footnote: 'Eight visits are advised. If your midwife gives other dates, follow hers.',
+      footnote: 'Eight visits are advised. If your midwife gives other dates, follow those.',
     },
     postnatal: {
       name: 'Visit after the birth',
@@ -30,18 +30,18 @@ export const visits: typeof fr.visits = {
       lateStart:
         'Is a vaccine missing? Most can still be given. Show the booklet at the health centre.',
       footnote:
-        'These dates are suggestions: the child’s health booklet decides. In some districts, the malaria vaccine adds visits.',
+        'These dates are suggestions: follow those in the child’s health booklet. In some districts, the malaria vaccine adds visits.',
     },
   },
   additional: 'Other visit',
   add: 'Add another visit',
   progress: '{{doneCount}} of {{totalCount}}',
-  markDone: 'I have been',
+  markDone: 'Mark as done',
   markedDone: 'Visit marked as done',
-  catchUpReminder: 'A vaccination to catch up on?',
-  bookletDecides: 'The child’s health booklet decides the dates.',
+  catchUpReminder: 'Missed a vaccination?',
+  bookletDecides: 'Follow the health booklet’s dates.',
   checkBooklet: 'Some past vaccinations are not recorded. Check the health booklet.',
-  elapsed: { title: 'Been before?', subtitle: 'Add the visits from your booklet.' },
+  elapsed: { title: 'Any earlier visits?', subtitle: 'Add them from your booklet.' },
   status: {
     done: 'done',
     today: 'today',
@@ -71,7 +71,7 @@ export const visits: typeof fr.visits = {
     deleted: 'Visit deleted',
     errors: {
       beforeStart: 'Choose a date from {{date}} onwards.',
-      doneInFuture: 'This date has not come yet, so the visit cannot be done already.',
+      doneInFuture: 'This date has not come yet, so the visit cannot be marked as done.',
       tooFar: 'This date is too far away. Check the month and the year.',
     },
   },
@@ -108,7 +108,8 @@ export const visits: typeof fr.visits = {
     },
     prenatalWeek40: {
       title: 'Visit 8',
-      description: 'At 40 weeks. A last check. If the baby is not born, come back at 41 weeks.',
+      description:
+        'At 40 weeks. A last check. If the baby is not born, come back at 41\u00a0weeks.',
     },
     postnatalDay1: {
       title: 'Visit 1',
@@ -163,7 +164,7 @@ export const visits: typeof fr.visits = {
     },
     vaccinationMonth15: {
       title: 'At 15 months',
-      description: 'The vaccines of the second year. Ask whether any is missing.',
+      description: 'The vaccines of the second year. Ask whether any are missing.',
     },
   },
 };

@@ -26,7 +26,7 @@ export const baby = {
   form: {
     addTitle: 'Ajouter un enfant',
     editTitle: 'La naissance',
-    count: 'Un bébé, ou des jumeaux ?',
+    count: 'Combien de bébés ?',
     babies_one: '{{count}} bébé',
     babies_other: '{{count}} bébés',
     name: 'Prénom (facultatif)',

@@ -64,8 +64,8 @@ export const card = {
       message: 'Il ne contient que votre code. Si vous le perdez, changez de code.',
     },
     disabled: {
-      title: 'Le NFC est éteint',
-      message: 'Allumez-le dans les réglages du téléphone, puis réessayez.',
+      title: 'Le NFC est désactivé',
+      message: 'Activez-le dans les réglages du téléphone, puis réessayez.',
     },
     missing: {
       title: 'Le NFC n’est pas disponible',
@@ -104,7 +104,7 @@ export const card = {
     action: 'Changer de code',
     question: 'Changer de code ?',
     message:
-      'C’est utile si vous avez perdu votre badge. L’ancien code et son partage s’arrêtent dès que ce téléphone a du réseau. Il faudra écrire le nouveau code sur votre badge.',
+      'C’est utile si vous avez perdu votre badge. Dès que ce téléphone a du réseau, l’ancien code ne marche plus et le partage s’arrête. Il faudra écrire le nouveau code sur votre badge.',
     confirm: 'Oui, changer',
     done: 'Votre carte a un nouveau code.',
   },

@@ -6,7 +6,7 @@ export const contraception = {
   stopped: 'Méthode retirée, rappels arrêtés.',
   book: 'En parler à un soignant',
   missedPill: 'Un oubli ?',
-  stiNote: 'Seul le préservatif protège aussi des IST et du VIH.',
+  stiNote: 'Seul le préservatif protège aussi des\u00a0IST\u00a0et\u00a0du\u00a0VIH.',
   fertileWindowHidden:
     'Votre contraception contient des hormones, qui changent le cycle. Les jours fertiles ne peuvent donc pas être calculés.',
   empty: {
@@ -74,7 +74,7 @@ export const contraception = {
   },
   renewal: {
     reminder: 'Contraception à renouveler',
-    dueOn: 'À renouveler le {{date}}',
+    dueOn: 'À renouveler\nle {{date}}',
     reminderHint: 'Un rappel 7 jours avant, puis la veille',
     done: 'Noter la prochaine date',
     soon: {
@@ -82,7 +82,7 @@ export const contraception = {
       message: 'Passez au centre de santé le {{date}} au plus tard.',
     },
     overdue: {
-      title: 'La date du renouvellement est passée',
+      title: 'La date de renouvellement est passée',
       message:
         'C’était le {{date}}. Vous n’êtes peut-être plus protégée : utilisez un préservatif et allez vite au centre de santé.',
     },

@@ -18,7 +18,7 @@ export const pregnancy = {
     support: 'Prendre soin de moi',
     startAgain: 'Commencer un nouveau suivi',
   },
-  dueDate: 'Naissance prévue le {{date}}',
+  dueDate: 'Naissance prévue\nle {{date}}',
   lmpDate: 'Dernières règles le {{date}}',
   correctDates: 'Corriger mes dates',
   summary: { dueDate: 'Naissance prévue\nle {{date}}', pastDue: 'Terme dépassé' },
@@ -53,7 +53,7 @@ export const pregnancy = {
       label: 'Premier jour des dernières règles',
       hint: 'Pas sûre ? Choisissez une date proche. Vous pourrez la corriger.',
       future: 'Cette date n’est pas encore arrivée. Choisissez un jour passé.',
-      tooOld: 'Cette date remonte à plus de 44 semaines. Vérifiez le mois et l’année.',
+      tooOld: 'Cette date remonte à plus de 44\u00a0semaines. Vérifiez le mois et l’année.',
     },
     dueDate: {
       choice: 'Date prévue',
@@ -76,7 +76,7 @@ export const pregnancy = {
   lateTerm: {
     title: 'Êtes-vous toujours enceinte ?',
     message:
-      'Si oui, allez à la maternité aujourd’hui, même si tout va bien. À partir de 41 semaines, il faut un contrôle.',
+      'Si oui, allez à la maternité aujourd’hui, même si tout va bien. À partir de 41\u00a0semaines, il faut un contrôle.',
     hasEnded: 'Non, je ne suis plus enceinte',
     correctDates: 'Mes dates sont fausses',
   },
@@ -86,7 +86,7 @@ export const pregnancy = {
     question: 'Que s’est-il passé ?',
     reasons: {
       birth: 'Mon bébé est né',
-      loss: 'J’ai perdu ma grossesse ou mon bébé',
+      loss: 'J’ai perdu ma grossesse ou\u00a0mon\u00a0bébé',
       other: 'Autre raison',
     },
     birthDate: 'Date de naissance',

@@ -6,7 +6,7 @@ export const reminders = {
   upcoming: 'À venir',
   firesAt: 'Rappel : {{time}}',
   everyDay: 'Chaque jour à {{time}}',
-  neutralHint: 'Hors de l’application, un rappel dit seulement « Vous avez un rappel ».',
+  neutralHint: 'Hors de l’application, un rappel dit seulement\n« Vous avez un rappel ».',
   titles: {
     period: 'Vos règles approchent',
     fertile: 'Début des jours fertiles',

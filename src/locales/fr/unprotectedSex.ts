@@ -12,7 +12,7 @@ export const unprotectedSex = {
     within24Hours: { title: 'Il y a moins d’un jour', detail: 'Moins de 24 heures' },
     within72Hours: { title: 'Il y a 1 à 3 jours', detail: 'Entre 24 et 72 heures' },
     within120Hours: { title: 'Il y a 4 ou 5 jours', detail: 'Entre 72 et 120 heures' },
-    over120Hours: { title: 'Il y a plus de 5 jours', detail: 'Même il y a longtemps' },
+    over120Hours: { title: 'Il y a plus de 5 jours', detail: 'Même si c’est ancien' },
     unknown: { title: 'Je ne sais pas', detail: 'Ou c’est arrivé plusieurs fois' },
   },
   destinations: {
@@ -43,7 +43,7 @@ export const unprotectedSex = {
       message:
         'Au centre de santé, demandez le traitement d’urgence contre le VIH (PPE). Plus il commence tôt, mieux il protège : l’idéal est dans les 24 heures.',
       expiredMessage:
-        'Le traitement d’urgence ne se commence plus. Cela ne veut pas dire que vous avez le VIH : seul un test le dit, et il existe un traitement.',
+        'Passé ce délai, le traitement d’urgence n’est plus proposé. Cela ne veut pas dire que vous avez le VIH : seul un test peut le dire, et le VIH se traite.',
       timeLimit: 'Au plus tard 72 heures (3 jours) après le rapport',
     },
     emergencyContraception: {
@@ -58,11 +58,11 @@ export const unprotectedSex = {
   testing: {
     title: 'Faire des tests',
     message:
-      'Demandez un test du VIH et des autres infections, même sans aucun signe. On vous dira quand le refaire. Si vos règles sont en retard, faites un test de grossesse.',
+      'Demandez un test pour le VIH et les autres infections, même sans aucun signe. On vous dira quand le refaire. Si vos règles sont en retard, faites un test de grossesse.',
   },
   support: {
     title: 'Si c’était forcé, ce n’est pas votre faute',
     message:
-      'Vous pouvez demander des soins, même sans porter plainte. Parlez-en à une personne de confiance, ou appelez. En cas de blessure ou de danger, appelez tout de suite.',
+      'Vous pouvez demander des soins, même sans porter plainte. Parlez-en à une personne de confiance, ou appelez un de ces numéros. En cas de blessure ou de danger, appelez tout de suite.',
   },
 };

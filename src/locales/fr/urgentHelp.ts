@@ -53,7 +53,8 @@ export const urgentHelp = {
     chooseGroup: 'Reconnaître un signe de danger',
     isDangerSign: 'C’est un signe de danger.',
     chosenTitle: 'N’attendez pas',
-    instruction: 'Touchez ce qui arrive. Un seul signe suffit pour aller au centre de santé.',
+    instruction:
+      'Touchez le signe que vous remarquez. Un seul suffit pour aller au centre de santé.',
     spokenInstruction: 'Un seul de ces signes suffit pour aller tout de suite au centre de santé.',
     otherSign: 'Autre chose vous inquiète ? Allez aussi au centre de santé.',
     onTheWay: 'Pour y aller',
@@ -133,7 +134,7 @@ export const urgentHelp = {
     },
     newbornYellowPalms: {
       title: 'Ses mains ou ses pieds sont jaunes',
-      detail: 'Les paumes ou les plantes, à tout âge',
+      detail: 'Les paumes ou la plante des pieds, à tout âge',
     },
   },
 };

@@ -29,7 +29,7 @@ export const visits = {
       lateStart:
         'Il manque un vaccin ? La plupart se rattrapent. Montrez le carnet au centre de santé.',
       footnote:
-        'Ces dates sont des suggestions : c’est le carnet de santé de l’enfant qui décide. Dans certains districts, le vaccin contre le paludisme ajoute des visites.',
+        'Ces dates sont des suggestions : suivez celles du carnet de santé de l’enfant. Dans certains districts, le vaccin contre le paludisme ajoute des visites.',
     },
   },
   additional: 'Autre visite',
@@ -38,9 +38,9 @@ export const visits = {
   markDone: 'J’y suis allée',
   markedDone: 'Visite notée comme faite',
   catchUpReminder: 'Une vaccination à rattraper ?',
-  bookletDecides: 'C’est le carnet de santé qui décide des dates.',
+  bookletDecides: 'Suivez les dates du carnet de santé.',
   checkBooklet: 'Des vaccinations passées ne sont pas notées. Vérifiez le carnet de santé.',
-  elapsed: { title: 'Déjà allée avant ?', subtitle: 'Notez les visites de votre carnet.' },
+  elapsed: { title: 'Des visites déjà faites ?', subtitle: 'Notez celles de votre carnet.' },
   status: {
     done: 'faite',
     today: 'aujourd’hui',
@@ -71,7 +71,7 @@ export const visits = {
     errors: {
       beforeStart: 'Choisissez une date à partir du {{date}}.',
       doneInFuture: 'Cette date n’est pas encore arrivée : la visite ne peut pas être déjà faite.',
-      tooFar: 'Cette date est trop loin. Vérifiez le mois et l’année.',
+      tooFar: 'Cette date est trop lointaine. Vérifiez le mois et l’année.',
     },
   },
   contacts: {
@@ -111,7 +111,7 @@ export const visits = {
     prenatalWeek40: {
       title: 'Visite 8',
       description:
-        'À 40 semaines. Dernier contrôle. Si bébé n’est pas né, il faut revenir à 41 semaines.',
+        'À 40 semaines. Dernier contrôle. Si bébé n’est pas né, il faut revenir à 41\u00a0semaines.',
     },
     postnatalDay1: {
       title: 'Visite 1',

@@ -101,7 +101,7 @@ export default function CycleHistoryScreen(): ReactElement {
               action={{
                 label: t('cycle.logPeriod'),
                 accent: 'period',
-                icon: 'plus',
+                icon: 'droplet',
                 onPress: () => router.push('/cycle/period'),
               }}
             />

@@ -2,6 +2,7 @@ import { FLOW_LEVELS } from '@shared/cycle';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -10,6 +11,7 @@ import { DateField } from '@/components/DateField';
 import { Dialog } from '@/components/Dialog';
 import { FormField } from '@/components/FormField';
 import { FormScreen } from '@/components/tracking/FormScreen';
+import { SPACING } from '@/constants/theme';
 import { usePeriodForm, type PeriodFormParams } from '@/hooks/cycle/usePeriodForm';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import type { PeriodError } from '@/lib/cycle/validatePeriod';
@@ -85,6 +87,7 @@ export default function PeriodScreen(): ReactElement {
             choices={FLOW_LEVELS.map((value) => ({ value, label: t(`cycle.flows.${value}`) }))}
             value={draft.flow}
             onChange={(flow) => updateDraft({ flow })}
+            chipStyle={styles.chip}
           />
         </FormField>
       </Card>
@@ -95,6 +98,7 @@ export default function PeriodScreen(): ReactElement {
             choices={SYMPTOMS.map((value) => ({ value, label: t(`cycle.symptoms.${value}`) }))}
             values={draft.symptoms}
             onChange={(symptoms) => updateDraft({ symptoms })}
+            chipStyle={styles.chip}
           />
         </FormField>
       </Card>
@@ -130,3 +134,7 @@ export default function PeriodScreen(): ReactElement {
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  chip: { flexGrow: 1, paddingHorizontal: SPACING.sm },
+});
