@@ -97,5 +97,5 @@ export function ErrorView({ error, ...retry }: RetryProps & { error: unknown }):
 const styles = StyleSheet.create({
   container: { paddingVertical: SPACING.sm, gap: SPACING.md },
   picture: { alignItems: 'center' },
-  texts: { gap: SPACING.xs },
+  texts: { gap: SPACING.xs, marginBottom: SPACING.xs },
 });

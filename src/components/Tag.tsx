@@ -35,7 +35,12 @@ export function Tag({
       ]}
     >
       {icon && <Icon name={icon} size={14} color={accent} />}
-      <AppText variant="tag" color={accent} maxFontSizeMultiplier={maxFontSizeMultiplier}>
+      <AppText
+        variant="tag"
+        color={accent}
+        isCentered={isCentered}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+      >
         {label}
       </AppText>
     </View>

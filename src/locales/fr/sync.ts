@@ -22,7 +22,7 @@ export const sync = {
   unreadable: {
     title: 'Vos données ne s’ouvrent pas',
     message:
-      'Le téléphone n’arrive pas à les déverrouiller. Redémarrez-le, puis réessayez. Rien n’a été effacé.',
+      'Impossible de les déverrouiller. Rien n’a été effacé. Redémarrez le téléphone, puis réessayez.',
     erase: 'Effacer et recommencer',
     eraseWarning:
       'Ce qui est sauvegardé dans un compte reviendra à la connexion. Ce qui était seulement sur ce téléphone sera perdu.',
