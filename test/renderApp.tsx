@@ -11,6 +11,8 @@ import { RuntimeProvider } from '@/providers/RuntimeProvider';
 import { createRuntime } from '@/stores/runtime';
 import { getActiveAccount } from '@/stores/sessionStore';
 
+import { createNodeCipher } from './nodeCipher';
+
 /** A Monday. */
 export const START_TIME = '2027-03-22T09:00:00.000Z';
 
@@ -51,6 +53,7 @@ export function createTestApp({ time = START_TIME, overrideServices = (_fakes) =
   serverHost.setTime(time);
   const server = createInMemoryServer(serverHost.clock);
   const fakes = createFakeServices(phone, server);
+  fakes.crypto.createCipher = createNodeCipher;
   const services = { ...fakes, ...overrideServices(fakes) };
   let runtime = startRuntime();
   let view;

@@ -56,7 +56,7 @@ export const EMERGENCY_GUIDANCE: Record<Language, Record<EmergencyCategory, Emer
       title: 'N’attendez pas',
       action: 'Allez tout de suite au centre de santé le plus proche.',
       advice:
-        'Après un accouchement, ce signe peut être grave. Faites-vous accompagner, et emmenez votre carnet de santé.',
+        'Après un accouchement, ce signe peut être grave. Faites-vous accompagner, et emportez votre carnet de santé.',
     },
     pregnancy: {
       title: 'N’attendez pas',
@@ -96,7 +96,7 @@ export const EMERGENCY_GUIDANCE: Record<Language, Record<EmergencyCategory, Emer
       title: 'It is not your fault',
       action: 'Get somewhere safe, then go to the nearest health centre now.',
       advice:
-        'HIV can be prevented within 72 hours, and pregnancy within 5 days. If you can, do not wash, and take someone with you. Even long after, you have a right to help.',
+        'HIV can be prevented within 72 hours, and pregnancy within 5 days. If you can, do not wash, and take someone with you. Even long after, you have a right to help.',
     },
     physicalViolence: {
       title: 'Your safety comes first',
