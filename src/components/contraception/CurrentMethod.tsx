@@ -10,6 +10,7 @@ import { StatusView } from '@/components/StatusView';
 import { RejectedRecordTag } from '@/components/sync/RejectedRecordTag';
 import { useAction } from '@/hooks/useAction';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useToday } from '@/hooks/useNow';
 import { useRecordSnapshot } from '@/hooks/useRecords';
 import { useUndoableDeletion } from '@/hooks/useUndoableDeletion';
 import { findDailySchedule } from '@/lib/contraception/dailySchedule';
@@ -28,6 +29,7 @@ export function CurrentMethod({
   const { t } = useTranslation();
   const router = useRouter();
   const { formatFullDate } = useDateFormatter();
+  const today = useToday();
   const schedule = findDailySchedule(useRecordSnapshot());
   const deleteWithUndo = useUndoableDeletion();
   const stop = useAction(() =>
@@ -62,7 +64,7 @@ export function CurrentMethod({
           <ListRow
             leading={<IconCircle name="calendar" accent="warning" />}
             title={t('contraception.renewal.dueOn', { date: formatFullDate(renewalDate) })}
-            subtitle={t('contraception.renewal.reminderHint')}
+            subtitle={renewalDate > today ? t('contraception.renewal.reminderHint') : undefined}
             onPress={openForm}
           />
         ) : null}
