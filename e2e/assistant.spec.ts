@@ -11,7 +11,7 @@ function countLogLines(backend: Backend, text: string) {
   return backend.logLines.filter((line) => line.includes(text)).length;
 }
 
-test('acceptance check 9: an emergency gets fixed guidance and logs no model call', async ({
+test('acceptance 9: an emergency gets fixed guidance and logs no model call', async ({
   device,
   backend,
 }) => {

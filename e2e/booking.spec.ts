@@ -17,7 +17,7 @@ async function openSlotSheet(device: Device) {
   await device.tapControl('Akossiwa Mensah');
 }
 
-test('acceptance check 6: a declined booking shows declined, and its slot is open again', async ({
+test('acceptance 6: a declined booking shows declined, and its slot is open again', async ({
   backend,
   device,
   openDevice,
@@ -44,7 +44,7 @@ test('acceptance check 6: a declined booking shows declined, and its slot is ope
   await expect(device.getControl('10 h 30', 'radio')).toBeVisible();
 });
 
-test('acceptance check 7: cancelling 1 h before is refused with the 2-hour notice', async ({
+test('acceptance 7: cancelling 1 h before is refused with the 2-hour notice', async ({
   backend,
   device,
   openDevice,
